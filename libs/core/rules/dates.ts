@@ -1,0 +1,70 @@
+import { DAY_MS } from '../../common/constants/durations';
+import type { CalendarDate, DateKey, MonthKey } from '../../common/types/time';
+
+/** The days that the app accepts. The Hijri table covers more than these. */
+const EARLIEST_DATE: DateKey = '1900-01-01';
+const LATEST_DATE: DateKey = '2150-12-31';
+
+export const twoDigits = (value: number): string =>
+  value < 10 ? `0${value}` : `${value}`;
+
+export function dateParts(date: DateKey): CalendarDate {
+  return {
+    year: Number(date.slice(0, 4)),
+    month: Number(date.slice(5, 7)),
+    day: Number(date.slice(8, 10)),
+  };
+}
+
+export function dateKey({ year, month, day }: CalendarDate): DateKey {
+  return `${year}-${twoDigits(month)}-${twoDigits(day)}`;
+}
+
+/** Days since 1970-01-01. */
+export function dayNumber(date: DateKey): number {
+  const { year, month, day } = dateParts(date);
+  return Date.UTC(year, month - 1, day) / DAY_MS;
+}
+
+export function dateOfDayNumber(days: number): DateKey {
+  return new Date(days * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function isDateKey(text: string): boolean {
+  return (
+    /^\d{4}-\d{2}-\d{2}$/.test(text) &&
+    text >= EARLIEST_DATE &&
+    text <= LATEST_DATE &&
+    dateOfDayNumber(dayNumber(text)) === text
+  );
+}
+
+export const addDays = (date: DateKey, days: number): DateKey =>
+  dateOfDayNumber(dayNumber(date) + days);
+
+export const daysBetween = (from: DateKey, to: DateKey): number =>
+  dayNumber(to) - dayNumber(from);
+
+/** 0 is Sunday. */
+export const weekdayOf = (date: DateKey): number =>
+  new Date(dayNumber(date) * DAY_MS).getUTCDay();
+
+export function datesFrom(first: DateKey, count: number): DateKey[] {
+  const start = dayNumber(first);
+  return Array.from({ length: count }, (_, i) => dateOfDayNumber(start + i));
+}
+
+export const monthOf = (date: DateKey): MonthKey => date.slice(0, 7);
+
+export const firstOfMonth = (month: MonthKey): DateKey => `${month}-01`;
+
+export function addMonths(from: MonthKey, months: number): MonthKey {
+  const { year, month } = dateParts(firstOfMonth(from));
+  return monthOf(dateOfDayNumber(Date.UTC(year, month - 1 + months) / DAY_MS));
+}
+
+export function datesOfMonth(month: MonthKey): DateKey[] {
+  const first = firstOfMonth(month);
+  const next = firstOfMonth(addMonths(month, 1));
+  return datesFrom(first, daysBetween(first, next));
+}
