@@ -1,0 +1,7 @@
+import SURAHS from '../../../assets/data/quran/surahs.json';
+import type { Language } from '../../common/constants/appearance';
+
+export function surahName(surah: number, language: Language): string {
+  const { arabic, latin } = SURAHS[surah - 1];
+  return language === 'ar' || language === 'ur' ? arabic : latin;
+}
