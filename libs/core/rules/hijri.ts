@@ -38,6 +38,15 @@ const inMonthOrder = (list: readonly HijriCorrection[]): HijriCorrection[] =>
 const startOf = (steps: readonly Step[], index: number): number =>
   tableStart(index) + (steps.find(step => step.index <= index)?.shift ?? 0);
 
+function indexOn(steps: readonly Step[], day: number): number {
+  const nearest = nearestMonthIndex(day);
+  return startOf(steps, nearest) <= day ? nearest : nearest - 1;
+}
+
+/** Whether a day number is in Ramadan by the uncorrected table, which is what authorities print by. */
+export const isTableRamadan = (day: number): boolean =>
+  monthAt(indexOn([], day)).month === RAMADAN;
+
 /** The day nearest to `wanted` that lies `months` months of 29 or 30 days after `from`. */
 function reachable(wanted: number, from: number, months: number): number {
   const ends = [from + 29 * months, from + 30 * months];
@@ -72,8 +81,7 @@ export function buildHijriCalendar(
   return {
     dateOf(date: DateKey): CalendarDate {
       const day = dayNumber(date);
-      const nearest = nearestMonthIndex(day);
-      const index = startOf(steps, nearest) <= day ? nearest : nearest - 1;
+      const index = indexOn(steps, day);
       const { year, month } = monthAt(index);
       return { year, month, day: day - startOf(steps, index) + 1 };
     },

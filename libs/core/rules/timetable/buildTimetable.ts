@@ -1,59 +1,59 @@
-import { CalculationMethod, Coordinates, PrayerTimes } from 'adhan';
-import { MINUTE_MS } from '../../../common/constants/durations';
-import type { DayTime } from '../../../common/constants/prayers';
-import type { DateKey } from '../../../common/types/time';
+import { DAY_MS, MINUTE_MS } from '../../../common/constants/durations';
+import type { DateKey, Instant } from '../../../common/types/time';
 import type {
   Calculation,
   DayTimes,
-  PrayerTime,
   Site,
-  TimeRule,
   Timetable,
 } from '../../../common/types/timetable';
-import { dateParts } from '../dates';
+import { dayNumber } from '../dates';
+import { isTableRamadan } from '../hijri';
+import { utcOffsetMinutes } from '../zones';
+import { withOffsets } from './offsets';
+import { printedDays } from './printedDays';
+import { remembered } from './remembered';
+import { meanNoon } from './sunGeometry';
 
 export function buildTimetable(
   site: Site,
   calculation: Calculation,
 ): Timetable {
-  const parameters = CalculationMethod.MuslimWorldLeague();
-  parameters.madhab = calculation.madhab;
-  const point = new Coordinates(
-    Math.max(-63, Math.min(63, site.lat)),
-    site.lon,
+  // `adhan` counts the days of 180° west as those of 180° east.
+  const lon = site.lon === -180 ? 180 : site.lon;
+  const printedOn = printedDays({ ...site, lon }, calculation);
+
+  const localDay = (instant: Instant): number =>
+    Math.floor(
+      (instant + utcOffsetMinutes(instant, site.tz) * MINUTE_MS) / DAY_MS,
+    );
+
+  /** Beside the date line, the place's date is not the sun's. The right day has its Dhuhr on that date. */
+  const datedOn = remembered(day => {
+    const inRamadan = isTableRamadan(day);
+    const sunDay = day - (localDay(meanNoon(lon, day)) - day);
+    const times = printedOn(sunDay, inRamadan);
+    const daysLate = localDay(times.dhuhr.at) - day;
+    return daysLate === 0 ? times : printedOn(sunDay - daysLate, inRamadan);
+  });
+
+  /** In a short night, the rules can put Isha on Maghrib or on the next Fajr. */
+  const orderedOn = remembered((day): DayTimes => {
+    const times = datedOn(day);
+    const at = Math.max(
+      Math.min(times.isha.at, datedOn(day + 1).fajr.at - MINUTE_MS),
+      times.maghrib.at + MINUTE_MS,
+    );
+    return at === times.isha.at
+      ? times
+      : { ...times, isha: { ...times.isha, at, alertAt: at, estimated: true } };
+  });
+
+  const finalOn = remembered(day =>
+    withOffsets(orderedOn, day, calculation.offsets),
   );
+
   return {
     tz: site.tz,
-    on(date: DateKey): DayTimes {
-      const { year, month, day } = dateParts(date);
-      const times = new PrayerTimes(
-        point,
-        new Date(year, month - 1, day, 12),
-        parameters,
-      );
-      function time(name: DayTime, rule: TimeRule): PrayerTime {
-        const offsetMinutes = calculation.offsets[name];
-        const at =
-          (Math.round(times[name].getTime() / MINUTE_MS) + offsetMinutes) *
-          MINUTE_MS;
-        return {
-          at,
-          alertAt: at,
-          estimated: false,
-          basis: { rule, marginMinutes: 0, elevationMinutes: 0, offsetMinutes },
-        };
-      }
-      return {
-        fajr: time('fajr', { kind: 'angle', degrees: 18 }),
-        sunrise: time('sunrise', { kind: 'horizon' }),
-        dhuhr: time('dhuhr', { kind: 'noon' }),
-        asr: time('asr', {
-          kind: 'shadow',
-          lengths: calculation.madhab === 'hanafi' ? 2 : 1,
-        }),
-        maghrib: time('maghrib', { kind: 'horizon' }),
-        isha: time('isha', { kind: 'angle', degrees: 17 }),
-      };
-    },
+    on: (date: DateKey): DayTimes => finalOn(dayNumber(date)),
   };
 }

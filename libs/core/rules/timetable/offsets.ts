@@ -1,0 +1,54 @@
+import { MINUTE_MS } from '../../../common/constants/durations';
+import { DAY_TIMES } from '../../../common/constants/prayers';
+import type { Instant } from '../../../common/types/time';
+import type { Calculation, DayTimes } from '../../../common/types/timetable';
+import { eachTime } from './eachTime';
+
+/**
+ * A day with the user's offsets. A time stops a minute short of its neighbour,
+ * in the next or the previous day too, and never pushes it. Where two times
+ * move towards each other, the one that moves earlier goes first.
+ */
+export function withOffsets(
+  timesOn: (day: number) => DayTimes,
+  day: number,
+  offsets: Calculation['offsets'],
+): DayTimes {
+  const times = timesOn(day);
+  if (DAY_TIMES.every(name => offsets[name] === 0)) {
+    return times;
+  }
+  const wanted: Instant[] = [];
+  const placed: Instant[] = [];
+  const line = (at: Instant, minutes: number): void => {
+    placed.push(at);
+    wanted.push(at + minutes * MINUTE_MS);
+  };
+  line(timesOn(day - 1).isha.at, 0);
+  DAY_TIMES.forEach(name => line(times[name].at, offsets[name]));
+  line(timesOn(day + 1).fajr.at, offsets.fajr);
+
+  for (let i = 1; i < placed.length; i++) {
+    placed[i] = Math.min(
+      placed[i],
+      Math.max(wanted[i], placed[i - 1] + MINUTE_MS),
+    );
+  }
+  for (let i = placed.length - 2; i > 0; i--) {
+    placed[i] = Math.max(
+      placed[i],
+      Math.min(wanted[i], placed[i + 1] - MINUTE_MS),
+    );
+  }
+
+  return eachTime(name => {
+    const { at, alertAt, estimated, basis } = times[name];
+    const change = placed[DAY_TIMES.indexOf(name) + 1] - at;
+    return {
+      at: at + change,
+      alertAt: alertAt + change,
+      estimated,
+      basis: { ...basis, offsetMinutes: change / MINUTE_MS },
+    };
+  });
+}
