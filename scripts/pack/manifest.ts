@@ -4,6 +4,10 @@ import type { Catalogue } from '../assets/catalogue';
 import { layout } from '../assets/layout';
 import { writeWhole } from '../assets/writeWhole';
 
+export interface Manifest extends Recordings {
+  postcodeCountries: string[];
+}
+
 export const hasVoice = (root: string, id: string): boolean =>
   existsSync(layout.adhan(root, id)) && existsSync(layout.clip(root, id));
 
@@ -13,7 +17,7 @@ export function writeManifest(
   catalogue: Catalogue,
   postcodeCountries: string[],
 ): void {
-  const recordings: Recordings = {
+  const manifest: Manifest = {
     voices: catalogue.voices
       .filter(({ id }) => hasVoice(root, id))
       .map(({ id, fajr, credit, licence, page }) => ({
@@ -32,9 +36,7 @@ export function writeManifest(
         licence,
         page,
       })),
+    postcodeCountries,
   };
-  writeWhole(
-    layout.manifest(root),
-    JSON.stringify({ ...recordings, postcodeCountries }, null, 2),
-  );
+  writeWhole(layout.manifest(root), JSON.stringify(manifest, null, 2));
 }
