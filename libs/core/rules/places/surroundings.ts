@@ -1,0 +1,64 @@
+import type { GeoPoint, Town } from '../../../common/types/geo';
+import type { Surroundings } from '../../ports/PlaceSearch';
+import type { TownTable } from './format';
+import { type Neighbour, neighboursOf } from './nearby';
+import { isDistrict, sizeAt, townAt } from './towns';
+
+/** A coarse map of the zones, which strays near borders and coasts. */
+export type ZoneMap = (lat: number, lon: number) => string;
+
+/** Beyond this, a town's name no longer says where someone is. */
+const NAMING_KM = 80;
+
+/** Within this, a town's zone is a better guess than the map's. */
+const IN_TOWN_KM = 8;
+
+/** How far around a town the map is distrusted, once it is wrong about the town. */
+export const MAP_ERROR_KM = 25;
+
+const PEOPLE_PER_KM2 = 6000;
+
+export function zoneNear(
+  point: GeoPoint,
+  town: Town,
+  km: number,
+  zoneMap: ZoneMap,
+): string {
+  const mapped = zoneMap(point.lat, point.lon);
+  const atSea = mapped.startsWith('Etc/');
+  const mapStrays =
+    km <= MAP_ERROR_KM && zoneMap(town.lat, town.lon) === mapped;
+  return km <= IN_TOWN_KM || atSea || mapStrays ? town.tz : mapped;
+}
+
+/** The city whose built-up area, guessed from its population, the point lies deepest in. */
+function enclosingCity(
+  towns: TownTable,
+  neighbours: Neighbour[],
+  nearest: Town,
+): Town | undefined {
+  const shareOfRadius = ({ row, km }: Neighbour): number =>
+    km / Math.sqrt(10 ** (sizeAt(towns, row) / 10) / PEOPLE_PER_KM2 / Math.PI);
+  return neighbours
+    .filter(city => shareOfRadius(city) <= 1 && !isDistrict(towns, city.row))
+    .sort((a, b) => shareOfRadius(a) - shareOfRadius(b))
+    .map(({ row }) => townAt(towns, row))
+    .find(city => city.country === nearest.country && city.tz === nearest.tz);
+}
+
+export function surroundingsOf(
+  towns: TownTable,
+  point: GeoPoint,
+  zoneMap: ZoneMap,
+): Surroundings {
+  const neighbours = neighboursOf(towns, point, NAMING_KM);
+  if (neighbours.length === 0) {
+    return { tz: zoneMap(point.lat, point.lon) };
+  }
+  const [{ row, km }] = neighbours.sort((a, b) => a.km - b.km);
+  const nearest = townAt(towns, row);
+  return {
+    town: enclosingCity(towns, neighbours, nearest) ?? nearest,
+    tz: zoneNear(point, nearest, km, zoneMap),
+  };
+}
