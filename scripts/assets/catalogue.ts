@@ -25,7 +25,8 @@ export interface Catalogue {
 }
 
 /** Wikimedia Commons files an upload under the first digits of its name's MD5. */
-export function commonsUrl(name: string): string {
+export function commonsUrl(title: string): string {
+  const name = title.replaceAll(' ', '_');
   const md5 = createHash('md5').update(name).digest('hex');
   const folder = `${md5[0]}/${md5.slice(0, 2)}`;
   const file = encodeURIComponent(name);
