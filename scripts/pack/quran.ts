@@ -17,12 +17,71 @@ interface SourceSurah {
   englishName: string;
 }
 
-const TRANSLATIONS: Record<Exclude<Language, 'ar'>, string> = {
-  en: 'QuranEnglish.js',
-  fr: 'QuranFrench.js',
-  ur: 'QuranUrdu.js',
-  de: 'QuranGerman.js',
+type Replacement = [from: string | RegExp, to: string];
+
+const joined = (split: string): Replacement => [split, split.replace(' ', '')];
+
+/** Misread footnote marks and quotes, and words split at the printed line's end. */
+const GERMAN_SCAN_FAULTS: Replacement[] = [
+  ...[
+    'Fisch',
+    'gebührt',
+    'Gesichtskreis',
+    'Verwandten',
+    'Friede',
+    'Übervorteilung',
+    'wissen',
+    'erfaßt',
+  ].map((word): Replacement => [`${word}'`, word]),
+  [/: [,.] ?/g, ": '"],
+  [/ \.$/g, '.'],
+  ...[
+    'All verzeihend',
+    'Aus nahme',
+    'be ständiger',
+    'da bei,',
+    'ge sagt?',
+    'ver lassen',
+    'wer den es',
+  ].map(joined),
+];
+
+const FRENCH_TYPOGRAPHY: Replacement[] = [
+  [/ ?([:;!?»])/g, '\u00A0$1'],
+  [/« ?/g, '«\u00A0'],
+  ["'", '’'],
+];
+
+/** The Nastaliq face lacks the spacing hamza that stands for the izafat here. */
+const URDU_MARKS: Replacement[] = [
+  ['\u0674', '\u0654'],
+  ['.', '۔'],
+];
+
+const URDU_LETTERS: Replacement[] = [
+  [/[أإ]/g, 'ا'],
+  [/[ةه]/g, 'ہ'],
+  ['ك', 'ک'],
+  ['ي', 'ی'],
+  ['ى', 'یٰ'],
+];
+
+/** Repairs touch spacing and punctuation, never a translator's letters. */
+const TRANSLATIONS: Record<
+  Exclude<Language, 'ar'>,
+  { file: string; repairs: Replacement[] }
+> = {
+  en: { file: 'QuranEnglish.js', repairs: [] },
+  fr: { file: 'QuranFrench.js', repairs: FRENCH_TYPOGRAPHY },
+  ur: { file: 'QuranUrdu.js', repairs: URDU_MARKS },
+  de: { file: 'QuranGerman.js', repairs: GERMAN_SCAN_FAULTS },
 };
+
+const replaced = (text: string, replacements: Replacement[]): string =>
+  replacements.reduce(
+    (result, [from, to]) => result.replaceAll(from, to),
+    text,
+  );
 
 /** The azkar are duaas of the pool, and the basmala comes with al-Fatiha. */
 function citedKeys(): Set<string> {
@@ -65,22 +124,25 @@ export function packQuran(): void {
   write(
     'surahs',
     surahs.map(({ name, englishName }) => ({
-      arabic: name,
-      latin: englishName,
+      ar: name,
+      ur: replaced(name, URDU_LETTERS),
+      latin: englishName.replace("'", '’'),
     })),
   );
   write(
     'ar',
     edition(({ text }) => text),
   );
-  for (const [language, file] of Object.entries(TRANSLATIONS)) {
+  for (const [language, { file, repairs }] of Object.entries(TRANSLATIONS)) {
     const texts: string[][] = require(inPackage(
       'holy-quran/translations',
       file,
     ));
     write(
       language,
-      edition(({ surah, ayah }) => texts[surah - 1][ayah - 1]),
+      edition(({ surah, ayah }) =>
+        replaced(texts[surah - 1][ayah - 1], repairs),
+      ),
     );
   }
 }

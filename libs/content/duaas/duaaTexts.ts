@@ -14,6 +14,8 @@ export interface DuaaTexts {
 interface TextFile {
   categories: Record<DuaaCategoryId, string>;
   collections: Record<Collection, string>;
+  /** Arabic and Urdu omit the surah's number: "2:1–5" reads out of order from the right. */
+  verseSource: string;
   duaas: Record<string, { title: string; translation?: string }>;
 }
 
@@ -26,15 +28,18 @@ const FILES: Record<Language, () => Promise<{ default: TextFile }>> = {
 };
 
 export async function loadDuaaTexts(language: Language): Promise<DuaaTexts> {
-  const { categories, collections, duaas } = (await FILES[language]()).default;
+  const file = await FILES[language]();
+  const { categories, collections, verseSource, duaas } = file.default;
 
   function cite(source: Source): string {
     if ('collection' in source) {
       return `${collections[source.collection]} ${source.number}`;
     }
     const { surah, from, to } = source.verses;
-    const ayahs = from === to ? from : `${from}–${to}`;
-    return `${surahName(surah, language)} ${surah}:${ayahs}`;
+    return verseSource
+      .replace('{name}', surahName(surah, language))
+      .replace('{surah}', `${surah}`)
+      .replace('{ayahs}', from === to ? `${from}` : `${from}–${to}`);
   }
 
   return {
