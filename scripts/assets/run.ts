@@ -14,7 +14,7 @@ export interface Setup {
   catalogue: Catalogue;
   /** The shortest wait before a request is repeated. */
   pauseMs: number;
-  repack(): Promise<unknown>;
+  repack(): void;
 }
 
 const jobsFor = ({ root, catalogue }: Setup, { countries }: Options): Job[] =>
@@ -67,7 +67,7 @@ export async function runAssets(args: string[], setup: Setup): Promise<number> {
       : folderSource(options.folder),
   );
   say('Packing');
-  await setup.repack();
+  setup.repack();
   if (failed.length === 0) {
     return 0;
   }

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 /** A reader finds the old file or the new one, never a part of either. */
 export function writeWhole(file: string, content: string | Uint8Array): void {
-  // Android's and Xcode's packagers skip a hidden file that a crash leaves.
+  // Hidden, so that Android's resource compiler ignores one left by a crash.
   const partial = path.join(path.dirname(file), `.${process.pid}.partial`);
   mkdirSync(path.dirname(file), { recursive: true });
   try {

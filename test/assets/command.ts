@@ -8,7 +8,7 @@ import { packMosques } from '../../scripts/pack/mosques';
 const [given, ...args] = process.argv.slice(2);
 const { root, catalogue }: Setup = JSON.parse(given);
 
-async function repack() {
+function repack() {
   packMosques(root);
   writeManifest(
     root,
