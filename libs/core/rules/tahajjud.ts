@@ -6,7 +6,8 @@ import { addDays } from './dates';
 /** The start is rounded up, so that the minute shown is inside the last third. */
 export function lastThird(maghrib: Instant, nextFajr: Instant): Span {
   const start = maghrib + (2 * (nextFajr - maghrib)) / 3;
-  return { start: Math.ceil(start / MINUTE_MS) * MINUTE_MS, end: nextFajr };
+  const minute = Math.ceil(start / MINUTE_MS) * MINUTE_MS;
+  return { start: Math.min(minute, nextFajr - MINUTE_MS), end: nextFajr };
 }
 
 export const tahajjudWindow = (timetable: Timetable, evening: DateKey): Span =>

@@ -9,7 +9,7 @@ import type {
 import { dayNumber } from '../dates';
 import { isTableRamadan } from '../hijri';
 import { utcOffsetMinutes } from '../zones';
-import { withOffsets } from './offsets';
+import { withIshaInOrder, withOffsets } from './ordering';
 import { printedDays } from './printedDays';
 import { remembered } from './remembered';
 import { meanNoon } from './sunGeometry';
@@ -36,17 +36,9 @@ export function buildTimetable(
     return daysLate === 0 ? times : printedOn(sunDay - daysLate, inRamadan);
   });
 
-  /** In a short night, the rules can put Isha on Maghrib or on the next Fajr. */
-  const orderedOn = remembered((day): DayTimes => {
-    const times = datedOn(day);
-    const at = Math.max(
-      Math.min(times.isha.at, datedOn(day + 1).fajr.at - MINUTE_MS),
-      times.maghrib.at + MINUTE_MS,
-    );
-    return at === times.isha.at
-      ? times
-      : { ...times, isha: { ...times.isha, at, alertAt: at, estimated: true } };
-  });
+  const orderedOn = remembered(day =>
+    withIshaInOrder(datedOn(day), datedOn(day + 1).fajr.at),
+  );
 
   const finalOn = remembered(day =>
     withOffsets(orderedOn, day, calculation.offsets),

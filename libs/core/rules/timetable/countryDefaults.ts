@@ -4,15 +4,15 @@ import type { Calculation } from '../../../common/types/timetable';
 
 /** ISO 3166 codes. Every other country takes the Muslim World League's angles. */
 const METHOD_COUNTRIES: Partial<Record<Method, readonly string[]>> = {
-  ISNA: ['US', 'CA'],
+  ISNA: ['US', 'CA', 'KZ'],
   Egypt: ['EG', 'SD', 'SS', 'LY', 'SY', 'LB'],
   UmmAlQura: ['SA', 'YE'],
-  Karachi: ['PK', 'IN', 'BD', 'AF', 'NP', 'JO', 'TN', 'OM', 'BH'],
-  Dubai: ['AE'],
+  Karachi: ['PK', 'IN', 'BD', 'AF', 'NP', 'LK', 'MV'],
+  Dubai: ['AE', 'OM', 'BH', 'JO', 'TN'],
   Kuwait: ['KW'],
   Qatar: ['QA'],
   Singapore: ['SG', 'BN'],
-  Turkey: ['TR', 'CY', 'DE', 'AT', 'CH', 'NL', 'BE', 'BG', 'AL', 'XK', 'MK'],
+  Turkey: 'TR CY DE AT CH NL BE SE BG AL XK MK BA'.split(' '),
   Tehran: ['IR'],
   MoonsightingCommittee: ['GB'],
   France: ['FR'],

@@ -85,7 +85,10 @@ export function diyanetSummer(
     const years = Math.round((day - solstice) / YEAR_DAYS);
     const midsummer = Math.round(solstice + years * YEAR_DAYS);
     const { first, last, share } = seasonAround(midsummer);
-    if (reachOn(midsummer).isha <= carried('isha', midsummer, share)) {
+    const { fajr, isha } = reachOn(midsummer);
+    // In the north, a late enough Isha makes midsummer a gap of one day.
+    const isLate = sky.lat > 0 && isha > carried('isha', midsummer, share);
+    if (!isLate && !Number.isNaN(fajr)) {
       return undefined;
     }
     const edge = Math.min(Math.max(day, first), last);
@@ -96,8 +99,9 @@ export function diyanetSummer(
       if (isClear(day)) {
         return undefined;
       }
-      const end = firstDayOut(midsummer, Math.sign(day - edge), isClear);
-      reach -= (RAMP_MS * (day - edge)) / (end - edge);
+      const clear = firstDayOut(midsummer, Math.sign(day - edge), isClear);
+      const rampDays = Math.max(Math.abs(clear - edge) - 1, 1);
+      reach -= (RAMP_MS * Math.abs(day - edge)) / rampDays;
     }
     return meanNoon(sky.lon, day) + NIGHTWARD[name] * reach;
   };

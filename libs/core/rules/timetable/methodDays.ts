@@ -4,7 +4,7 @@ import type { GeoPoint } from '../../../common/types/geo';
 import type { Instant } from '../../../common/types/time';
 import type { Calculation } from '../../../common/types/timetable';
 import type { Profile } from './profiles';
-import { noonShadow } from './readings';
+import { ownMoment } from './readings';
 import { remembered } from './remembered';
 import { shortNightRule } from './shortNights';
 import { sunTimes } from './sun';
@@ -60,7 +60,7 @@ export function methodDays(
     ishaAngle: typeof profile.isha === 'number' ? profile.isha : NaN,
     shadows: madhab === 'hanafi' ? 2 : 1,
   };
-  const read = profile.reading ?? noonShadow;
+  const read = profile.reading ?? ownMoment;
   const sunOn = remembered(day => sunTimes(sky, day));
   const atNight = shortNightRule(profile, sky, sunOn, highLatRule);
 
@@ -128,6 +128,7 @@ export function methodDays(
         ? {
             ...maghrib,
             at,
+            marginMs: 0,
             rule: {
               kind: 'afterMaghrib',
               minutes,

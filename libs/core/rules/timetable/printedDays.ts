@@ -14,10 +14,11 @@ import { methodDays } from './methodDays';
 import type { MethodDay, MethodTime } from './methodDays';
 import { profileFor } from './profiles';
 import { remembered } from './remembered';
-import { noonAltitude, sunAt } from './sunGeometry';
+import { SUNSET_ALTITUDE, meanNoon, noonAltitude, sunAt } from './sunGeometry';
 
-/** Tried in turn. 63° always serves a level horizon; the others are for much lower ones. */
-const STAND_IN_LATITUDES = [63, 60, 55];
+/** Tried in turn. 63° always serves a level horizon, and the last any horizon. */
+const STAND_IN_LATITUDES = [63, 60];
+const LAST_STAND_IN_LATITUDE = 55;
 
 /** Any lower, and shadows are too long to tell Asr from noon. */
 const MIN_NOON_ALTITUDE = 0.75;
@@ -29,10 +30,22 @@ const MIN_GAP_MS = 2 * MINUTE_MS;
 
 const ROUND = { up: Math.ceil, down: Math.floor, nearest: Math.round };
 
-function isUsable(
-  lat: number,
-  { fajr, sunrise, dhuhr, asr, maghrib, isha }: MethodDay,
-): boolean {
+function risesAndSets(lat: number, declination: number): boolean {
+  const midnightAltitude = -noonAltitude(-lat, declination);
+  return (
+    noonAltitude(lat, declination) >= MIN_NOON_ALTITUDE &&
+    midnightAltitude < SUNSET_ALTITUDE
+  );
+}
+
+function isUsable({
+  fajr,
+  sunrise,
+  dhuhr,
+  asr,
+  maghrib,
+  isha,
+}: MethodDay): boolean {
   const gap = Math.min(
     sunrise.at - fajr.at,
     dhuhr.at - sunrise.at,
@@ -44,8 +57,7 @@ function isUsable(
     Number.isFinite(isha.at) &&
     Number.isFinite(maghrib.notBefore) &&
     maghrib.at - dhuhr.at <= MAX_HALF_DAY_MS &&
-    dhuhr.at - fajr.at <= MAX_FAJR_TO_DHUHR_MS &&
-    noonAltitude(lat, sunAt(dhuhr.at).declination) >= MIN_NOON_ALTITUDE
+    dhuhr.at - fajr.at <= MAX_FAJR_TO_DHUHR_MS
   );
 }
 
@@ -85,15 +97,28 @@ export function printedDays(
     methodDays({ lat, lon: site.lon }, profile, calculation),
   );
 
-  return (day: number, inRamadan: boolean): DayTimes => {
-    let { lat } = site;
-    let times = daysAt(lat)(day, inRamadan);
-    for (const standIn of STAND_IN_LATITUDES) {
-      if (standIn < Math.abs(lat) && !isUsable(lat, times)) {
-        lat = Math.sign(lat) * standIn;
-        times = daysAt(lat)(day, inRamadan);
+  const upTo = (limit: number): number =>
+    Math.sign(site.lat) * Math.min(Math.abs(site.lat), limit);
+  const latitudes = [site.lat, ...STAND_IN_LATITUDES.map(upTo)];
+
+  function usableDay(
+    day: number,
+    inRamadan: boolean,
+  ): { lat: number; times: MethodDay } {
+    const { declination } = sunAt(meanNoon(site.lon, day));
+    for (const lat of latitudes) {
+      const times =
+        risesAndSets(lat, declination) && daysAt(lat)(day, inRamadan);
+      if (times && isUsable(times)) {
+        return { lat, times };
       }
     }
+    const lat = upTo(LAST_STAND_IN_LATITUDE);
+    return { lat, times: daysAt(lat)(day, inRamadan) };
+  }
+
+  return (day: number, inRamadan: boolean): DayTimes => {
+    const { lat, times } = usableDay(day, inRamadan);
     const standIn = lat === site.lat ? undefined : lat;
     return eachTime(name =>
       printed(times[name], profile.rounding?.[name] ?? 'nearest', standIn),

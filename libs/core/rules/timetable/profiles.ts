@@ -5,9 +5,11 @@ import { eachTime } from './eachTime';
 import {
   almanacShadow,
   endOfDaySun,
+  nextDaySun,
   refractedShadow,
   startOfDaySun,
   sunOfYear,
+  upToLatitude,
 } from './readings';
 import type { Reading } from './readings';
 
@@ -27,16 +29,15 @@ export interface Profile {
   rounding?: Partial<Record<DayTime, 'up' | 'down'>>;
   /** Degrees by which the authority lowers the horizon. */
   horizon?: { sunrise: number; maghrib: number };
-  /** Unless stated, the sun at each time's own moment and the shadow at noon. */
+  /** Unless stated, the sun at each time's own moment. */
   reading?: Reading;
   /** The authority's own rule for short nights, which replaces the user's. */
   shortNights?: 'diyanet' | 'moonsighting' | 'wifaq';
 }
 
-interface Setting {
+interface Setting extends Calculation {
   country: string;
   groundM: number;
-  customAngles: Calculation['customAngles'];
 }
 
 const UP = eachTime(() => 'up' as const);
@@ -49,7 +50,7 @@ const CAUTIOUS = {
 
 /** Where Diyanet prints Isha at 16°. */
 const DIYANET_NORTH =
-  'AT BE BY CA CH CN CZ DE DK EE ES FI FR GB HR HU IE IS IT KZ LI LT LU LV MD MN NL NO PL PT RO RU SE SI SK UA US'.split(
+  'AT BA BE BY CA CH CN CZ DE DK EE FI FR GB GL HR HU IE IS IT KZ LI LT LU LV MD MN NL NO PL RO RS RU SE SI SK UA US'.split(
     ' ',
   );
 
@@ -72,28 +73,28 @@ const PROFILES: Record<Method, Profile | ((setting: Setting) => Profile)> = {
     fajr: 18,
     isha: 17.5,
     margins: { asr: 0.15 },
-    reading: sunOfYear(1978),
+    reading: upToLatitude(33, sunOfYear(1978)),
   },
   UmmAlQura: {
     fajr: 18.5,
     isha: { minutes: 90, inRamadan: 120 },
     rounding: { ...UP, sunrise: 'down' },
-    reading: endOfDaySun,
+    reading: upToLatitude(33, endOfDaySun),
   },
   Qatar: {
     fajr: 18,
     isha: { minutes: 90 },
     margins: { fajr: -1, dhuhr: 1, asr: 1, maghrib: 2 },
     ramadanMargins: { maghrib: 3 },
-    reading: sunOfYear(2006),
+    reading: upToLatitude(33, sunOfYear(2006)),
   },
-  Dubai: {
+  Dubai: ({ groundM }) => ({
     fajr: 18,
     isha: 18,
-    margins: { dhuhr: 2 },
-    horizon: lowerBy(0.54),
+    margins: { fajr: -0.4, sunrise: -0.4, dhuhr: 2 },
+    horizon: lowerBy(0.52 + 0.01 * Math.sqrt(groundM)),
     reading: refractedShadow,
-  },
+  }),
   Turkey: ({ country }) => ({
     fajr: 18,
     isha: DIYANET_NORTH.includes(country) ? 16 : 17,
@@ -107,14 +108,22 @@ const PROFILES: Record<Method, Profile | ((setting: Setting) => Profile)> = {
     margins: { dhuhr: 5, maghrib: 3 },
     shortNights: 'moonsighting',
   },
-  Wifaq: {
+  Wifaq: ({ madhab }) => ({
     fajr: 18,
     isha: 15,
     margins: { dhuhr: 4, maghrib: 5 },
+    rounding: madhab === 'shafi' ? { asr: 'down' } : {},
     reading: almanacShadow,
     shortNights: 'wifaq',
+  }),
+  Singapore: {
+    fajr: 20,
+    isha: 18,
+    margins: { dhuhr: 1 },
+    ramadanMargins: { maghrib: 1 },
+    rounding: UP,
+    reading: upToLatitude(3, nextDaySun),
   },
-  Singapore: { fajr: 20, isha: 18, margins: { dhuhr: 1 }, rounding: UP },
   Malaysia: {
     fajr: 18,
     isha: 18,
@@ -135,24 +144,21 @@ const PROFILES: Record<Method, Profile | ((setting: Setting) => Profile)> = {
     margins: { sunrise: -1, dhuhr: 5, maghrib: 1.8 },
     rounding: { fajr: 'down' },
     horizon: {
-      sunrise: 0.32 + 0.025 * Math.sqrt(groundM),
-      maghrib: 0.37 + 0.021 * Math.sqrt(groundM),
+      sunrise: 0.42 + 0.025 * Math.sqrt(groundM),
+      maghrib: 0.47 + 0.021 * Math.sqrt(groundM),
     },
     reading: refractedShadow,
   }),
   Algeria: { fajr: 18, isha: 17, margins: { maghrib: 3 }, rounding: UP },
 };
 
-export function profileFor(
-  site: Site,
-  { method, customAngles }: Calculation,
-): Profile {
-  const profile = PROFILES[method];
+export function profileFor(site: Site, calculation: Calculation): Profile {
+  const profile = PROFILES[calculation.method];
   return typeof profile === 'function'
     ? profile({
+        ...calculation,
         country: site.country ?? '',
         groundM: Math.max(site.groundM ?? 0, 0),
-        customAngles,
       })
     : profile;
 }

@@ -1,4 +1,8 @@
-import { DAY_MS, HOUR_MS } from '../../../common/constants/durations';
+import {
+  DAY_MS,
+  HOUR_MS,
+  MINUTE_MS,
+} from '../../../common/constants/durations';
 import { eachTime } from './eachTime';
 import { sunTimes } from './sun';
 import type { Sky, SunTimes } from './sun';
@@ -22,7 +26,7 @@ const shadowReading =
   (altitudeFor: typeof asrAltitude): Reading =>
   (times: SunTimes, { lat, shadows }: Sky, day: number): SunTimes => {
     const listed = noonAltitude(lat, sunAt(day * DAY_MS).declination);
-    const { declination } = sunAt(times.dhuhr);
+    const { declination } = sunAt(times.asr);
     const wanted = altitudeFor(noonAltitude(lat, declination), shadows);
     const change =
       msFromNoon(lat, declination, wanted) -
@@ -30,7 +34,8 @@ const shadowReading =
     return { ...times, asr: times.asr + change };
   };
 
-export const noonShadow = shadowReading(asrAltitude);
+/** The noon shadow too by the sun of Asr's own moment, which fits most tables. */
+export const ownMoment = shadowReading(asrAltitude);
 
 /** Shadows as the air bends them, at noon and at Asr. */
 export const refractedShadow = shadowReading((atNoon, lengths) => {
@@ -53,12 +58,14 @@ export const endOfDaySun: Reading = (
   };
 };
 
-/** A whole day by the sun of 00:00 UTC. */
+const LIGHT_TIME_MS = 8 * MINUTE_MS;
+
+/** A whole day by the sun of 00:00 UTC: where it is, not where its light shows it. */
 export function startOfDayTimes(
   { lat, lon, fajrAngle, ishaAngle, shadows }: Sky,
   day: number,
 ): SunTimes {
-  const { declination, lagMs } = sunAt(day * DAY_MS);
+  const { declination, lagMs } = sunAt(day * DAY_MS + LIGHT_TIME_MS);
   const dhuhr = meanNoon(lon, day) + lagMs;
   const halfDay = msFromNoon(lat, declination, SUNSET_ALTITUDE);
   const asr = asrAltitude(noonAltitude(lat, declination), shadows);
@@ -78,11 +85,25 @@ export const startOfDaySun: Reading = (
   day: number,
 ): SunTimes => startOfDayTimes(sky, day);
 
+function borrowed(sky: Sky, from: number, day: number): SunTimes {
+  const times = ownMoment(sunTimes(sky, from), sky, from);
+  return eachTime(name => times[name] + (day - from) * DAY_MS);
+}
+
+export const nextDaySun: Reading = (
+  _: SunTimes,
+  sky: Sky,
+  day: number,
+): SunTimes => borrowed(sky, day + 1, day);
+
 /** For a table that was computed once and is printed again every year. */
 export const sunOfYear =
   (year: number): Reading =>
-  (_: SunTimes, sky: Sky, day: number): SunTimes => {
-    const then = new Date(day * DAY_MS).setUTCFullYear(year) / DAY_MS;
-    const times = noonShadow(sunTimes(sky, then), sky, then);
-    return eachTime(name => times[name] + (day - then) * DAY_MS);
-  };
+  (_: SunTimes, sky: Sky, day: number): SunTimes =>
+    borrowed(sky, new Date(day * DAY_MS).setUTCFullYear(year) / DAY_MS, day);
+
+/** A shortcut that is worth seconds at the authority's own latitudes would cost minutes beyond them. */
+export const upToLatitude =
+  (limit: number, reading: Reading): Reading =>
+  (times: SunTimes, sky: Sky, day: number): SunTimes =>
+    (Math.abs(sky.lat) <= limit ? reading : ownMoment)(times, sky, day);

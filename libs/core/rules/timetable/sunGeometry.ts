@@ -13,19 +13,24 @@ export const meanNoon = (lon: number, day: number): Instant =>
   (day + 0.5 - lon / 360) * DAY_MS;
 
 /**
- * `adhan` keeps the sun's position to itself, so this is the Astronomical
- * Almanac's short series: degrees north, and how far true noon trails mean noon.
+ * `adhan` keeps the sun's position to itself, so this is Meeus's short
+ * series: degrees north, and how far true noon trails mean noon.
  */
 export function sunAt(instant: Instant): {
   declination: number;
   lagMs: number;
 } {
   const days = (instant - J2000) / DAY_MS;
-  const anomaly = (357.529 + 0.98560028 * days) * DEGREE;
-  const mean = (280.459 + 0.98564736 * days) * DEGREE;
-  const longitude =
-    mean + (1.915 * Math.sin(anomaly) + 0.02 * Math.sin(2 * anomaly)) * DEGREE;
-  const tilt = (23.439 - 0.00000036 * days) * DEGREE;
+  const anomaly = (357.52911 + 0.98560028 * days) * DEGREE;
+  const mean = (280.46077 + 0.98564736 * days) * DEGREE;
+  const moonNode = (125.04 - 0.052954 * days) * DEGREE;
+  const centre =
+    (1.914602 - 1.3e-7 * days) * Math.sin(anomaly) +
+    0.019993 * Math.sin(2 * anomaly) +
+    0.000289 * Math.sin(3 * anomaly);
+  const longitude = mean + centre * DEGREE;
+  const tilt =
+    (23.43929 - 3.6e-7 * days + 0.00256 * Math.cos(moonNode)) * DEGREE;
   const ascension = Math.atan2(
     Math.cos(tilt) * Math.sin(longitude),
     Math.cos(longitude),

@@ -4,6 +4,25 @@ import type { Instant } from '../../../common/types/time';
 import type { Calculation, DayTimes } from '../../../common/types/timetable';
 import { eachTime } from './eachTime';
 
+/** In a short night, the rules can put Isha on the next Fajr, or a low horizon Maghrib on Isha. */
+export function withIshaInOrder(times: DayTimes, nextFajr: Instant): DayTimes {
+  const { maghrib, isha } = times;
+  const at = Math.max(
+    Math.min(isha.at, nextFajr - MINUTE_MS),
+    maghrib.at + MINUTE_MS,
+  );
+  if (at === isha.at) {
+    return times;
+  }
+  const pushedMinutes = Math.max(at - isha.at, 0) / MINUTE_MS;
+  const elevationMinutes = Math.min(
+    pushedMinutes,
+    maghrib.basis.elevationMinutes,
+  );
+  const basis = { ...isha.basis, elevationMinutes };
+  return { ...times, isha: { at, alertAt: at, estimated: true, basis } };
+}
+
 /**
  * A day with the user's offsets. A time stops a minute short of its neighbour,
  * in the next or the previous day too, and never pushes it. Where two times
@@ -46,7 +65,8 @@ export function withOffsets(
     const change = placed[DAY_TIMES.indexOf(name) + 1] - at;
     return {
       at: at + change,
-      alertAt: alertAt + change,
+      // Someone who asks for an earlier time gets the earlier alert too.
+      alertAt: Math.max(at + change, alertAt + Math.min(change, 0)),
       estimated,
       basis: { ...basis, offsetMinutes: change / MINUTE_MS },
     };
