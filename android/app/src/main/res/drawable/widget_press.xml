@@ -1,0 +1,5 @@
+<?xml version="1.0" encoding="utf-8"?>
+<ripple xmlns:android="http://schemas.android.com/apk/res/android"
+    android:color="#3322B59B">
+    <item android:id="@android:id/mask" android:drawable="@drawable/widget_card" />
+</ripple>
