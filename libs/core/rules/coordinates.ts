@@ -1,6 +1,6 @@
 import type { GeoPoint } from '../../common/types/geo';
 import { asciiDigits } from './digits';
-import { foldText } from './fold';
+import { foldText, wordsOf } from './fold';
 
 export type CoordinateFault =
   | 'empty'
@@ -14,8 +14,6 @@ type Field = 'latitude' | 'longitude';
 type Reading = { point: GeoPoint } | { field: Field; fault: CoordinateFault };
 
 const MAX_LENGTH = 100;
-
-const wordsOf = (text: string): string[] => foldText(text).split(' ');
 
 const AXES = {
   latitude: {
@@ -64,14 +62,15 @@ function readAngle(text: string, field: Field): number | CoordinateFault {
   if (!text) {
     return 'empty';
   }
-  const [hemisphere, ...otherWords] = text.match(WORD) ?? [];
+  const [word = '', ...otherWords] = text.match(WORD) ?? [];
+  const hemisphere = foldText(word);
   const angle =
     text.length <= MAX_LENGTH && ANGLE.exec(text.replace(WORD, '').trim());
   const strayWord =
-    hemisphere &&
+    word &&
     !(
       HEMISPHERES.includes(hemisphere) &&
-      (text.startsWith(hemisphere) || text.endsWith(hemisphere))
+      (text.startsWith(word) || text.endsWith(word))
     );
   if (!angle || strayWord || otherWords.length > 0) {
     return 'unreadable';

@@ -37,14 +37,19 @@ const PLAIN_LETTERS = Object.fromEntries(
 
 const VARIANT = new RegExp(`[${Object.values(VARIANTS).join('')}]`, 'g');
 
-/** Text as a search compares it: plain lower-case words, one space apart. */
-export function foldText(text: string): string {
+function plainLetters(text: string): string {
   // A lone acute accent is typed as an apostrophe, but decomposes into a space.
   return asciiDigits(text.replace(/´/g, '').normalize('NFKD'))
     .toLowerCase()
     .replace(MARKS, '')
-    .replace(SILENT, '')
-    .replace(VARIANT, letter => PLAIN_LETTERS[letter])
-    .replace(SEPARATORS, ' ')
-    .trim();
+    .replace(VARIANT, letter => PLAIN_LETTERS[letter]);
 }
+
+/** Text as a search compares it: plain lower-case words, one space apart. */
+export function foldText(text: string): string {
+  const plain = /[^ -~]/.test(text) ? plainLetters(text) : text.toLowerCase();
+  return plain.replace(SILENT, '').replace(SEPARATORS, ' ').trim();
+}
+
+export const wordsOf = (text: string): string[] =>
+  foldText(text).split(' ').filter(Boolean);

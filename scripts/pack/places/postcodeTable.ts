@@ -1,24 +1,17 @@
 import zoneMap from '@photostructure/tz-lookup';
 import type { GeoPoint } from '../../../libs/common/types/geo';
-import { distanceKm } from '../../../libs/core/rules/geo';
+import { wordsOf } from '../../../libs/core/rules/fold';
+import { distanceKm, KM_PER_DEGREE } from '../../../libs/core/rules/geo';
 import {
   CODE_END,
   type PostcodeTable,
-  type TownTable,
 } from '../../../libs/core/rules/places/format';
-import { wordsOf } from '../../../libs/core/rules/places/keys';
-import { neighboursOf } from '../../../libs/core/rules/places/nearby';
-import {
-  MAP_ERROR_KM,
-  zoneNear,
-} from '../../../libs/core/rules/places/surroundings';
-import {
-  areaAt,
-  type Site,
-  townAt,
-} from '../../../libs/core/rules/places/towns';
+import { zoneNear } from '../../../libs/core/rules/places/surroundings';
+import type { Site } from '../../../libs/core/rules/places/towns';
+import type { SourceTown } from './sourceTowns';
 import {
   addTo,
+  inKeyOrder,
   numberAreas,
   writeSite,
   writeTable,
@@ -34,14 +27,51 @@ interface Locality extends GeoPoint {
 /** These US codes route mail to bases and ships abroad. */
 const MILITARY = /^[ADF]PO( A[AEP])?$/i;
 
-/** A town further off says little about the height of the ground. */
-const SAME_GROUND_KM = 10;
+/** A town further off lends a code neither its name nor its height. */
+const SAME_PLACE_KM = 10;
 
 const median = (values: number[]): number =>
   values.sort((a, b) => a - b)[Math.floor(values.length / 2)];
 
-/** One place stands for a code: its largest town, or else its most central locality. */
-function placeOf(localities: Locality[], towns: TownTable): Locality & Site {
+/** One country's towns. */
+interface Atlas {
+  southToNorth: SourceTown[];
+  byName: Map<string, SourceTown[]>;
+}
+
+function atlasOf(country: string, towns: SourceTown[]): Atlas {
+  const own = towns.filter(town => town.country === country);
+  const byName: Atlas['byName'] = new Map();
+  own.forEach(town => addTo(byName, town.name, town));
+  return { southToNorth: own.sort((a, b) => a.lat - b.lat), byName };
+}
+
+function nearestTo(
+  point: GeoPoint,
+  towns: SourceTown[],
+): { town: SourceTown; km: number } {
+  let level = 0;
+  for (let step = towns.length; step > 1; ) {
+    step = Math.ceil(step / 2);
+    level += towns[level + step]?.lat <= point.lat ? step : 0;
+  }
+  let nearest = { town: towns[level], km: distanceKm(point, towns[level]) };
+  for (const step of [1, -1]) {
+    for (
+      let i = level + step;
+      i in towns &&
+      Math.abs(towns[i].lat - point.lat) * KM_PER_DEGREE < nearest.km;
+      i += step
+    ) {
+      const km = distanceKm(point, towns[i]);
+      nearest = km < nearest.km ? { town: towns[i], km } : nearest;
+    }
+  }
+  return nearest;
+}
+
+/** A code lies at its most central locality, and is named for its largest town. */
+function placeOf(localities: Locality[], atlas: Atlas): Locality & Site {
   const centre = {
     lat: median(localities.map(locality => locality.lat)),
     lon: median(localities.map(locality => locality.lon)),
@@ -49,33 +79,23 @@ function placeOf(localities: Locality[], towns: TownTable): Locality & Site {
   const [central] = localities.sort(
     (a, b) => distanceKm(centre, a) - distanceKm(centre, b),
   );
-  const neighbours = neighboursOf(towns, central, MAP_ERROR_KM).filter(
-    ({ row }) => towns.areas[areaAt(towns, row)].startsWith(central.country),
-  );
-  if (neighbours.length === 0) {
-    return { ...central, tz: zoneMap(central.lat, central.lon) };
-  }
-
-  const [{ row, km }] = neighbours.sort((a, b) => a.km - b.km);
-  const nearest = townAt(towns, row);
-  const names = new Set(localities.map(locality => locality.name));
-  const largest =
-    names.size > 1 &&
-    neighbours
-      .sort((a, b) => a.row - b.row)
-      .find(town => names.has(townAt(towns, town.row).name));
+  const [largest = central] = localities
+    .flatMap(({ name }) => atlas.byName.get(name) ?? [])
+    .filter(namesake => distanceKm(central, namesake) <= SAME_PLACE_KM)
+    .sort((a, b) => b.population - a.population);
+  const { town, km } = nearestTo(central, atlas.southToNorth);
   return {
     ...central,
-    name: largest ? townAt(towns, largest.row).name : central.name,
-    tz: zoneNear(central, nearest, km, zoneMap),
-    groundM: km <= SAME_GROUND_KM ? nearest.groundM : undefined,
+    name: largest.name,
+    tz: zoneNear(central, town.tz, km, zoneMap),
+    groundM: km <= SAME_PLACE_KM ? town.groundM : undefined,
   };
 }
 
 /** From rows in GeoNames' postal format. */
 export function buildPostcodeTable(
   rows: string[][],
-  towns: TownTable,
+  towns: SourceTown[],
 ): PostcodeTable {
   const localities = new Map<string, Locality[]>();
   for (const [country, code, name, region, , , , , , lat, lon] of rows) {
@@ -90,13 +110,20 @@ export function buildPostcodeTable(
       });
     }
   }
+  const countries = new Set(rows.map(([country]) => country));
+  const atlases = Object.fromEntries(
+    [...countries].map(country => [country, atlasOf(country, towns)]),
+  );
   const places = new Map(
-    [...localities].map(([key, all]) => [key, placeOf(all, towns)]),
+    [...localities].map(([key, all]) => [
+      key,
+      placeOf(all, atlases[all[0].country]),
+    ]),
   );
   const areas = numberAreas([...places.values()]);
   return {
     codes: writeTable(
-      places,
+      inKeyOrder(places),
       place => writeSite(place, areas) + writeTexts([place.name]),
     ),
     areas: [...areas.keys()],

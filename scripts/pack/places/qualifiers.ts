@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { LANGUAGES } from '../../../libs/common/constants/appearance';
 import {
   readTexts,
   type SortedTable,
@@ -7,9 +8,9 @@ import {
 } from '../../../libs/core/rules/places/format';
 import type { SourceTown } from './sourceTowns';
 import { keysOf } from './spellings';
-import { addTo, readRows, writeTable } from './tables';
+import { addTo, inKeyOrder, readRows, writeTable } from './tables';
 
-const COUNTRY_NAMES = ['en', 'ar', 'fr', 'ur', 'de'].map(
+const COUNTRY_NAMES = LANGUAGES.map(
   language => new Intl.DisplayNames(language, { type: 'region' }),
 );
 
@@ -64,5 +65,5 @@ export function buildQualifiers(
       addTo(runs, key, run);
     }
   }
-  return writeTable(runs, all => all.join(''));
+  return writeTable(inKeyOrder(runs), all => all.join(''));
 }

@@ -7,6 +7,9 @@ const ARAB_COUNTRIES =
 /** Urdu keeps the local spelling of these countries' names. */
 const URDU_SPELLING_COUNTRIES = /AF|IR|PK/;
 
+/** Elsewhere, a smaller town's spelling is often a letter-by-letter guess. */
+const MIN_POPULATION_ABROAD = 20_000;
+
 /** A dotless ى inside a word is Uyghur. */
 const ARABIC_SPELLING = /^(?!.*ى\S)[ء-غف-ي ]+$/;
 const URDU_SPELLING = /^[ءآؤئابت-غفقلمنوٹپچڈڑژکگںھہۂیے ]+$/;
@@ -57,10 +60,18 @@ const theOnly = (names: string[]): string | undefined =>
  * its letters tell, it sounds like today's name, and no other spelling competes.
  */
 export function scriptNames(
-  name: string,
-  country: string,
+  {
+    name,
+    country,
+    population,
+  }: { name: string; country: string; population: number },
   alternates: string[],
 ): Pick<Town, 'arabicName' | 'urduName'> {
+  const isWrittenLocally =
+    ARAB_COUNTRIES.test(country) || URDU_SPELLING_COUNTRIES.test(country);
+  if (!isWrittenLocally && population < MIN_POPULATION_ABROAD) {
+    return {};
+  }
   const spellings = [
     ...new Set(alternates.map(other => other.replace(VOWEL_MARKS, ''))),
   ].filter(other => soundsAlike(name, other));

@@ -25,10 +25,24 @@ const MIN_POPULATION_FOR_ALTERNATES = 5000;
 
 /** Machine romanisations start in lower case, and airport codes are all capitals. */
 const LATIN_NAME = /^(?![a-z]|[A-Z]{3}$)[\p{Script=Latin}\p{Lm}\P{L}]+$/u;
-const ARABIC_SCRIPT_NAME = /^(?=.*[ء-ي])[\p{Script_Extensions=Arabic}\P{L}]+$/u;
+const ARABIC_SCRIPT_NAME =
+  /^[\u0621-\u06D3][\p{Script_Extensions=Arabic}\P{L}]+$/u;
 
 /** Zones made since the data was published, by region. */
 const NEWER_ZONES: Record<string, string> = { 'CL.02': 'America/Coyhaique' };
+
+/**
+ * Villages and districts that the data credits with a city's population:
+ * Sulţānah, Gorakhpur in Haryana, the lesser Bahawalnagar, Camayenne and two parts of Leipzig.
+ */
+const OVERCOUNTED_IDS = [
+  '101760',
+  '1270926',
+  '1332083',
+  '2422488',
+  '2887933',
+  '2914796',
+];
 
 function readRegions(): Map<string, string> {
   const regions: { code: string; name: string }[] = JSON.parse(
@@ -43,20 +57,31 @@ function readRegions(): Map<string, string> {
 }
 
 function toTown(row: string[], regions: Map<string, string>): SourceTown {
-  const [, name, asciiName, others, lat, lon, , feature, country] = row;
-  const [regionCode, , , , population, , ground, tz] = row.slice(10);
+  const [id, name, asciiName, others, lat, lon, , feature, country] = row;
+  const [regionCode, , , , people, , ground, tz] = row.slice(10);
+  const population = OVERCOUNTED_IDS.includes(id)
+    ? MIN_POPULATION
+    : Number(people);
   const alternates = others.split(',');
-  const latin = alternates.filter(other => LATIN_NAME.test(other));
   const arabicScript = alternates
     .filter(other => ARABIC_SCRIPT_NAME.test(other))
     // Many are encyclopedia titles, with the region after a comma or in brackets.
     .map(other => other.split(/[،٬(]/)[0].trim());
   const keepsLatin =
-    Number(population) >= MIN_POPULATION_FOR_ALTERNATES || SEAT.test(feature);
+    population >= MIN_POPULATION_FOR_ALTERNATES || SEAT.test(feature);
+  const latin = keepsLatin
+    ? alternates.filter(other => LATIN_NAME.test(other))
+    : [];
+  const { arabicName, urduName } = scriptNames(
+    { name, country, population },
+    arabicScript,
+  );
   return {
     name,
+    arabicName,
+    urduName,
     ownNames: [name, asciiName],
-    alternateNames: keepsLatin ? [...latin, ...arabicScript] : arabicScript,
+    alternateNames: latin.concat(arabicScript),
     lat: Number(lat),
     lon: Number(lon),
     country,
@@ -64,9 +89,8 @@ function toTown(row: string[], regions: Map<string, string>): SourceTown {
     region: regions.get(`${country}.${regionCode}`),
     tz: NEWER_ZONES[`${country}.${regionCode}`] ?? tz,
     groundM: ground === UNKNOWN_GROUND ? undefined : Number(ground),
-    population: Number(population),
+    population,
     feature,
-    ...scriptNames(name, country, arabicScript),
   };
 }
 

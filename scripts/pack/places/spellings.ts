@@ -1,8 +1,5 @@
-import {
-  bareKeyOf,
-  keyOf,
-  wordsOf,
-} from '../../../libs/core/rules/places/keys';
+import { wordsOf } from '../../../libs/core/rules/fold';
+import { bareKeyOf, keyOf } from '../../../libs/core/rules/places/keys';
 
 /** How German and Nordic names are typed on a keyboard without their letters. */
 const DIGRAPHS: Record<string, string> = {
@@ -22,22 +19,23 @@ const withDigraphs = (name: string): string =>
 
 /** Every key under which these names are found. */
 export function keysOf(names: (string | undefined)[]): Set<string> {
-  const spellings = names.flatMap(name =>
-    name ? [name, withDigraphs(name)] : [],
-  );
   const keys = new Set<string>();
-  for (const spelling of new Set(spellings)) {
-    const words = wordsOf(spelling);
-    keys.add(keyOf(words)).add(bareKeyOf(words));
+  const spellings = new Set(names);
+  for (const spelling of spellings) {
+    if (spelling) {
+      const words = wordsOf(spelling);
+      keys.add(keyOf(words)).add(bareKeyOf(words));
+      spellings.add(withDigraphs(spelling));
+    }
   }
   keys.delete('');
   return keys;
 }
 
-/** "Biel/Bienne" is either half, and "Halle (Saale)" is Halle. */
+/** "Biel/Bienne" is either half, "Halle (Saale)" is Halle and "The Hague" is Hague. */
 export const shortNames = (name: string): string[] =>
   name
     .replace(/ ?[([,].*/, '')
     .split(/\/| - /)
-    .map(part => part.replace(SUFFIX, ''))
+    .map(part => part.replace(SUFFIX, '').replace(/^(The|L[ae]s?) /, ''))
     .filter(part => part !== name);

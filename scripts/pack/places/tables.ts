@@ -30,30 +30,32 @@ export function addTo<K, V>(groups: Map<K, V[]>, key: K, value: V): void {
   }
 }
 
+export const inKeyOrder = <V>(entries: Map<string, V>): [string, V][] =>
+  [...entries.keys()].sort().map(key => [key, entries.get(key)!]);
+
+/** From entries in key order. */
 export function writeTable<V>(
-  entries: Map<string, V>,
+  entries: [string, V][],
   writeValue: (value: V) => string,
 ): SortedTable {
-  const keys = [...entries.keys()].sort();
-  return keys
-    .map((key, i) => {
-      const previous = i % BLOCK_ENTRIES === 0 ? '' : keys[i - 1];
+  return entries
+    .map(([key, value], i, all) => {
+      const previous = i % BLOCK_ENTRIES === 0 ? '' : all[i - 1][0];
       let shared = 0;
       while (shared < previous.length && previous[shared] === key[shared]) {
         shared++;
       }
-      const endsBlock = (i + 1) % BLOCK_ENTRIES === 0 || i === keys.length - 1;
-      return [
-        writeNumber(shared, 1) + key.slice(shared),
-        writeValue(entries.get(key)!),
-        endsBlock ? BLOCK_END : '',
-      ].join(FIELD_END);
+      const endsBlock = (i + 1) % BLOCK_ENTRIES === 0 || i === all.length - 1;
+      const head = writeNumber(shared, 1) + key.slice(shared) + FIELD_END;
+      return (
+        head + writeValue(value) + FIELD_END + (endsBlock ? BLOCK_END : '')
+      );
     })
     .join('');
 }
 
 export const writeRows = (rows: number[]): string =>
-  rows.map(row => writeNumber(row, WIDTH.row)).join('');
+  rows.reduce((text, row) => text + writeNumber(row, WIDTH.row), '');
 
 export const writeTexts = (texts: (string | undefined)[]): string =>
   texts

@@ -8,6 +8,7 @@ import { cellKey } from '../../../libs/core/rules/places/nearby';
 import type { SourceTown } from './sourceTowns';
 import {
   addTo,
+  inKeyOrder,
   numberAreas,
   writeRows,
   writeSite,
@@ -42,6 +43,6 @@ export function buildTownTable(towns: SourceTown[]): TownTable {
     records: records.join(''),
     names,
     areas: [...areas.keys()],
-    cells: writeTable(cells, writeRows),
+    cells: writeTable(inKeyOrder(cells), writeRows),
   };
 }

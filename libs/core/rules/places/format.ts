@@ -13,7 +13,7 @@ export interface TownTable {
   names: string;
   /** `country|region|zone`, percent-encoded and sorted. */
   areas: string[];
-  /** The rows in each one-degree cell. */
+  /** The rows in each half-degree cell. */
   cells: SortedTable;
 }
 
@@ -41,7 +41,14 @@ export const TEXT_SEPARATOR = '|';
 export const CODE_END = ',';
 
 /** Widths, in digits. */
-export const WIDTH = { angle: 3, area: 2, ground: 2, offset: 4, row: 3 };
+export const WIDTH = {
+  angle: 3,
+  area: 2,
+  ground: 2,
+  offset: 4,
+  row: 3,
+  cell: 3,
+};
 
 /** Where each field starts. The fields before `size` are the site. */
 export const RECORD = {

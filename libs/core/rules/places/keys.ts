@@ -8,8 +8,10 @@ const ABBREVIATIONS = new Map([
   ['ste', 'sainte'],
 ]);
 
-const LATIN_ARTICLE = /^(?:[ae](?:[dlnrstz]|[dst]h|ch)|ul|the|l[ae])$/;
+/** Al and El, and their forms that echo the next word's first letter: Ar Riyad, Ash Shariqah. */
+const LATIN_ARTICLE = /^(?:[aeu]l |[ae]([dnrstz]|[cdst]h) \1)/;
 const ARABIC_ARTICLE = /^ال(?=..)/;
+const CITY_OF = foldText('مدينة');
 
 /** Urdu and Persian letters, as someone with an Arabic keyboard types them. */
 const NEAREST_ARABIC: Record<string, string | undefined> = {
@@ -36,9 +38,6 @@ function asciiLetter(letter: string): string {
     : '';
 }
 
-export const wordsOf = (text: string): string[] =>
-  foldText(text).split(' ').filter(Boolean);
-
 /** ASCII without spaces, so that "Abu Dhabi" and "Abudhabi" are one key. */
 export const keyOf = (words: string[]): string =>
   words.join('').replace(/[^a-z0-9]/g, asciiLetter);
@@ -47,11 +46,14 @@ export const keyOf = (words: string[]): string =>
 export function bareKeyOf(words: string[]): string {
   return keyOf(
     words.map((word, i) => {
-      const bare = word.replace(ARABIC_ARTICLE, '');
       // A last word may be half typed: "St" also starts Stockholm.
-      return i === words.length - 1
-        ? bare
-        : ABBREVIATIONS.get(word) ?? bare.replace(LATIN_ARTICLE, '');
+      const next = words[i + 1];
+      if (next && (word === CITY_OF || LATIN_ARTICLE.test(`${word} ${next}`))) {
+        return '';
+      }
+      return (
+        (next && ABBREVIATIONS.get(word)) || word.replace(ARABIC_ARTICLE, '')
+      );
     }),
   );
 }

@@ -9,10 +9,15 @@ export interface Neighbour {
   km: number;
 }
 
+const CELL_DEGREES = 0.5;
+const CELLS_AROUND = 360 / CELL_DEGREES;
+
+const cellOf = (degrees: number): number => Math.floor(degrees / CELL_DEGREES);
+
 export const cellKey = ({ lat, lon }: GeoPoint): string =>
   writeNumber(
-    Math.floor(lat + 90) * 360 + Math.floor(signedDegrees(lon) + 180),
-    WIDTH.angle,
+    cellOf(lat + 90) * CELLS_AROUND + cellOf(signedDegrees(lon) + 180),
+    WIDTH.cell,
   );
 
 /** In no order. */
@@ -26,12 +31,16 @@ export function neighboursOf(
   const north = Math.min(90, point.lat + latSpan);
   const narrowest = Math.cos(toRadians(Math.max(-south, north)));
   const lonSpan = Math.min(180, latSpan / narrowest);
-  const west = Math.floor(point.lon - lonSpan);
-  const east = Math.min(west + 359, point.lon + lonSpan);
+  const west = cellOf(point.lon - lonSpan) * CELL_DEGREES;
+  const east = Math.min(west + 360 - CELL_DEGREES, point.lon + lonSpan);
 
   const neighbours: Neighbour[] = [];
-  for (let lat = Math.floor(south); lat <= north; lat++) {
-    for (let lon = west; lon <= east; lon++) {
+  for (
+    let lat = cellOf(south) * CELL_DEGREES;
+    lat <= north;
+    lat += CELL_DEGREES
+  ) {
+    for (let lon = west; lon <= east; lon += CELL_DEGREES) {
       const cell = valueOf(towns.cells, cellKey({ lat, lon }));
       for (const row of readNumbers(cell, WIDTH.row)) {
         const km = distanceKm(point, pointAt(towns, row));

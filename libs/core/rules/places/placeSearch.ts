@@ -1,6 +1,6 @@
 import type { PlaceSearch } from '../../ports/PlaceSearch';
+import { wordsOf } from '../fold';
 import type { NameIndex, PostcodeTable, TownTable } from './format';
-import { wordsOf } from './keys';
 import { largestAround } from './nearby';
 import { hasDigit, searchPostcodes } from './searchPostcodes';
 import { searchTowns } from './searchTowns';

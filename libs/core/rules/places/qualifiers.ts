@@ -35,7 +35,7 @@ export function scopesOf(index: NameIndex, words: string[]): Scope[] {
   return [];
 }
 
-export function isInScope(scope: Scope, area: number): boolean {
+function isInScope(scope: Scope, area: number): boolean {
   for (let i = 0; i < scope.length; i += 2) {
     if (area >= scope[i] && area <= scope[i + 1]) {
       return true;
@@ -43,3 +43,6 @@ export function isInScope(scope: Scope, area: number): boolean {
   }
   return false;
 }
+
+export const isInScopes = (scopes: Scope[], area: number): boolean =>
+  scopes.every(scope => isInScope(scope, area));

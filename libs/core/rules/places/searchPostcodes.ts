@@ -1,6 +1,7 @@
 import type { Town } from '../../../common/types/geo';
+import { wordsOf } from '../fold';
 import { CODE_END, type PostcodeTable, readTexts, RECORD } from './format';
-import { bareKeyOf, keyOf, wordsOf } from './keys';
+import { bareKeyOf, keyOf } from './keys';
 import { scopesOf } from './qualifiers';
 import { MAX_RESULTS } from './ranking';
 import { type Gazetteer, searchTowns } from './searchTowns';
@@ -74,7 +75,9 @@ export function searchPostcodes(
       isHome(b) - isHome(a) ||
       (a.id < b.id ? -1 : 1),
   );
-  const otherWords = words.filter(word => !hasDigit(word));
+  const otherWords = WHOLE_CODE.test(keyOf(words))
+    ? []
+    : words.filter(word => !hasDigit(word));
   // A lone letter is a country's prefix, as in "D-10115".
   const agreeing =
     keyOf(otherWords).length > 1

@@ -2,105 +2,105 @@ import type { Town } from '../../../common/types/geo';
 import {
   isFlagged,
   type NameIndex,
-  readNumber,
+  readNumbers,
   type TownTable,
   WIDTH,
   withoutFlag,
 } from './format';
 import { bareKeyOf, keyOf } from './keys';
-import { isInScope, type Scope, scopesOf } from './qualifiers';
+import { isInScopes, type Scope } from './qualifiers';
 import { type Match, POINTS, type Points, rank } from './ranking';
+import { looseReadingsOf, readingsOf } from './readings';
 import { entriesWithPrefix, valueOf } from './sortedTable';
 import { areaAt, sizeAt, townAt } from './towns';
-import { nearMisses } from './typos';
+import { LARGE_CITY_SIZE, nearMisses } from './typos';
 
 export interface Gazetteer {
   towns: TownTable;
   index: NameIndex;
 }
 
-interface Hits {
-  references: string;
-  points: Points;
-}
-
 /** A shorter key resembles too many names to guess from. */
 const SHORTEST_GUESS = 3;
 
-/** "Newcastle, New South Wales, Australia" and "Dearborn, MI, United States of America". */
-const MAX_QUALIFIER_WORDS = 5;
-
+/** The references under a key, and under the keys that start with it. */
 function lookUp(
   index: NameIndex,
   key: string,
-  exact: Points,
-  start: Points,
-): Hits[] {
+): { exact: string; start: string } {
   const shortlist = valueOf(index.shortlists, key);
-  const whole = { references: '', points: exact };
-  const begun = { references: shortlist, points: start };
+  const found = { exact: '', start: shortlist };
   for (const entry of entriesWithPrefix(
     index.keys,
     key,
     shortlist ? 1 : Infinity,
   )) {
-    (entry.key === key ? whole : begun).references += entry.value;
+    found[entry.key === key ? 'exact' : 'start'] += entry.value;
   }
-  return [whole, begun];
+  return found;
 }
 
-function hitsFor(index: NameIndex, words: string[]): Hits[] {
-  const key = keyOf(words);
-  const bareKey = bareKeyOf(words);
-  const hits = key ? lookUp(index, key, POINTS.exact, POINTS.start) : [];
-  if (bareKey !== key && bareKey.length >= SHORTEST_GUESS) {
-    hits.push(...lookUp(index, bareKey, POINTS.bareExact, POINTS.bareStart));
-  }
-  if (key.length >= SHORTEST_GUESS) {
-    hits.push({ references: nearMisses(index, key), points: POINTS.slip });
-  }
-  return hits;
-}
-
-/** The words are a name, perhaps followed by a region, a country or both. */
 export function searchTowns(
   { towns, index }: Gazetteer,
   words: string[],
   homeCountry?: string,
 ): Town[] {
   const best: Match[] = [];
+  let bestAnywhere: Match = { row: -1, score: -Infinity };
+  let isSpelledRight = false;
 
-  function consider({ references, points }: Hits, scopes: Scope[]): void {
-    for (let at = 0; at < references.length; at += WIDTH.row) {
-      const reference = readNumber(references, at, WIDTH.row);
+  function consider(references: string, points: Points, scopes: Scope[]): void {
+    const isQualified = scopes.length > 0;
+    for (const reference of readNumbers(references, WIDTH.row)) {
       const row = withoutFlag(reference);
       const area = areaAt(towns, row);
-      if (scopes.every(scope => isInScope(scope, area))) {
+      if (!isQualified || isInScopes(scopes, area)) {
+        const size = sizeAt(towns, row);
+        const match = isFlagged(reference) ? points.alternate : points.own;
         const isHome = homeCountry && towns.areas[area].startsWith(homeCountry);
-        const score =
-          sizeAt(towns, row) +
-          (isFlagged(reference) ? points.alternate : points.own) +
-          (isHome ? points.home : 0) +
-          (scopes.length > 0 ? points.qualified : 0);
-        rank(best, row, score);
+        const score = size + match + (isQualified ? points.qualified : 0);
+        rank(best, row, isHome ? score + points.home : score);
+        if (score > bestAnywhere.score) {
+          bestAnywhere = { row, score };
+        }
+        isSpelledRight ||=
+          match === POINTS.exact.own &&
+          (isQualified || size >= LARGE_CITY_SIZE.own);
       }
     }
   }
 
-  hitsFor(index, words).forEach(hits => consider(hits, []));
-  const firstCut = Math.max(1, words.length - MAX_QUALIFIER_WORDS);
-  for (let cut = firstCut; cut < words.length; cut++) {
-    const scopes = scopesOf(index, words.slice(cut));
-    if (scopes.length > 0) {
-      hitsFor(index, words.slice(0, cut)).forEach(hits =>
-        consider(hits, scopes),
-      );
+  const readings = readingsOf(index, words);
+  for (const { name, scopes } of readings) {
+    const key = keyOf(name);
+    const bareKey = bareKeyOf(name);
+    if (key) {
+      const { exact, start } = lookUp(index, key);
+      consider(exact, POINTS.exact, scopes);
+      consider(start, POINTS.start, scopes);
+    }
+    if (bareKey !== key && bareKey.length >= SHORTEST_GUESS) {
+      const { exact, start } = lookUp(index, bareKey);
+      consider(exact, POINTS.bareExact, scopes);
+      consider(start, POINTS.bareStart, scopes);
     }
   }
-  // What follows a name may be unknown to us, as in "Bradford, West Yorkshire".
-  for (let cut = words.length - 1; cut > 0 && best.length === 0; cut--) {
-    const references = valueOf(index.keys, bareKeyOf(words.slice(0, cut)));
-    consider({ references, points: POINTS.exact }, []);
+  for (const { name, scopes } of isSpelledRight ? [] : readings) {
+    const key = keyOf(name);
+    if (key.length >= SHORTEST_GUESS) {
+      consider(nearMisses(index, key), POINTS.slip, scopes);
+    }
+  }
+  for (const { name, scopes } of best.length > 0
+    ? []
+    : looseReadingsOf(index, words)) {
+    if (best.length === 0) {
+      consider(valueOf(index.keys, bareKeyOf(name)), POINTS.exact, scopes);
+    }
+  }
+  // America's many Manchesters must not hide England's from an American phone.
+  if (best.length > 2) {
+    rank(best, bestAnywhere.row, (best[0].score + best[1].score) / 2);
   }
   return best.map(match => townAt(towns, match.row));
 }

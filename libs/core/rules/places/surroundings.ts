@@ -10,25 +10,20 @@ export type ZoneMap = (lat: number, lon: number) => string;
 /** Beyond this, a town's name no longer says where someone is. */
 const NAMING_KM = 80;
 
-/** Within this, a town's zone is a better guess than the map's. */
-const IN_TOWN_KM = 8;
+/** Within this, the nearest town's zone is right more often than the map's. */
+const TOWN_ZONE_KM = 30;
 
-/** How far around a town the map is distrusted, once it is wrong about the town. */
-export const MAP_ERROR_KM = 25;
-
-const PEOPLE_PER_KM2 = 6000;
+const PEOPLE_PER_KM2 = 10_000;
 
 export function zoneNear(
   point: GeoPoint,
-  town: Town,
-  km: number,
+  townZone: string,
+  townKm: number,
   zoneMap: ZoneMap,
 ): string {
   const mapped = zoneMap(point.lat, point.lon);
   const atSea = mapped.startsWith('Etc/');
-  const mapStrays =
-    km <= MAP_ERROR_KM && zoneMap(town.lat, town.lon) === mapped;
-  return km <= IN_TOWN_KM || atSea || mapStrays ? town.tz : mapped;
+  return townKm <= TOWN_ZONE_KM || atSea ? townZone : mapped;
 }
 
 /** The city whose built-up area, guessed from its population, the point lies deepest in. */
@@ -59,6 +54,6 @@ export function surroundingsOf(
   const nearest = townAt(towns, row);
   return {
     town: enclosingCity(towns, neighbours, nearest) ?? nearest,
-    tz: zoneNear(point, nearest, km, zoneMap),
+    tz: zoneNear(point, nearest.tz, km, zoneMap),
   };
 }

@@ -64,13 +64,15 @@ export function townAt(towns: TownTable, row: number): Town {
       withoutFlag(nameFieldAt(towns, row)),
     ),
   );
-  return {
-    id: String(row),
-    name,
-    arabicName: arabicName || undefined,
-    urduName: urduName || undefined,
-    ...readSite(towns.records, row * RECORD.length, towns.areas),
-  };
+  return Object.assign(
+    readSite(towns.records, row * RECORD.length, towns.areas),
+    {
+      id: String(row),
+      name,
+      arabicName: arabicName || undefined,
+      urduName: urduName || undefined,
+    },
+  );
 }
 
 export const zonesOf = (towns: TownTable): string[] =>

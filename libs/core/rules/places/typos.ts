@@ -2,6 +2,9 @@ import { type NameIndex, type SortedTable, writeNumber } from './format';
 import { reversed } from './keys';
 import { entriesWithPrefix, valueOf } from './sortedTable';
 
+/** Slips are forgiven from these sizes: about 50,000 people, and 500,000 in an alternate name. */
+export const LARGE_CITY_SIZE = { own: 47, alternate: 57 };
+
 /** Longer keys are so few that they share one length. */
 const LONGEST = 30;
 
