@@ -4,8 +4,8 @@ import { withoutFlag } from '../../../libs/core/rules/places/format';
 export type Listing = [string, number[]];
 
 /** A prefix with more references than this keeps a shortlist of its best. */
-const CROWDED = 40;
-const SHORTLIST = 20;
+const CROWDED = 24;
+const SHORTLIST = 14;
 
 /** From listings in key order. */
 export function shortlistsOf(

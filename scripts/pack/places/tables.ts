@@ -12,7 +12,7 @@ import {
 import type { Site } from '../../../libs/core/rules/places/towns';
 
 /** Longer blocks pack smaller and read slower. */
-const BLOCK_ENTRIES = 12;
+const BLOCK_ENTRIES = 8;
 
 /** GeoNames' files are tab-separated, with no quoting. */
 export const readRows = (file: string): string[][] =>

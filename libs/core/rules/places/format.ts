@@ -1,6 +1,6 @@
 /**
  * The layout of the packed place data, shared with the packer. Everything is
- * ASCII that JSON need not escape, which Hermes stores at one byte a character.
+ * ASCII, which Hermes stores at one byte a character.
  */
 
 /** Entries in key order, in blocks. See `sortedTable.ts`. */
@@ -66,9 +66,9 @@ export const STEPS_PER_DEGREE = 2000;
 /** Heights count from here, and zero is an unknown height. */
 export const LOWEST_GROUND_M = -500;
 
+/** The digits are the characters from # to |. */
 const BASE = 90;
 const FIRST_DIGIT = 35;
-const BACKSLASH = 92;
 
 export function writeNumber(value: number, width: number): string {
   if (!Number.isInteger(value) || value < 0 || value >= BASE ** width) {
@@ -76,18 +76,16 @@ export function writeNumber(value: number, width: number): string {
   }
   let digits = '';
   for (let rest = value; digits.length < width; ) {
-    const code = FIRST_DIGIT + (rest % BASE);
-    digits = String.fromCharCode(code < BACKSLASH ? code : code + 1) + digits;
+    digits = String.fromCharCode(FIRST_DIGIT + (rest % BASE)) + digits;
     rest = Math.floor(rest / BASE);
   }
   return digits;
 }
 
 export function readNumber(text: string, at: number, width: number): number {
-  let value = 0;
-  for (let i = at; i < at + width; i++) {
-    const code = text.charCodeAt(i);
-    value = value * BASE + (code < BACKSLASH ? code : code - 1) - FIRST_DIGIT;
+  let value = text.charCodeAt(at) - FIRST_DIGIT;
+  for (let i = 1; i < width; i++) {
+    value = value * BASE + text.charCodeAt(at + i) - FIRST_DIGIT;
   }
   return value;
 }

@@ -2,7 +2,7 @@ import type { Town } from '../../../common/types/geo';
 import {
   isFlagged,
   type NameIndex,
-  readNumbers,
+  readNumber,
   type TownTable,
   WIDTH,
   withoutFlag,
@@ -30,11 +30,8 @@ function lookUp(
 ): { exact: string; start: string } {
   const shortlist = valueOf(index.shortlists, key);
   const found = { exact: '', start: shortlist };
-  for (const entry of entriesWithPrefix(
-    index.keys,
-    key,
-    shortlist ? 1 : Infinity,
-  )) {
+  const limit = shortlist ? 1 : Infinity;
+  for (const entry of entriesWithPrefix(index.keys, key, limit)) {
     found[entry.key === key ? 'exact' : 'start'] += entry.value;
   }
   return found;
@@ -51,7 +48,8 @@ export function searchTowns(
 
   function consider(references: string, points: Points, scopes: Scope[]): void {
     const isQualified = scopes.length > 0;
-    for (const reference of readNumbers(references, WIDTH.row)) {
+    for (let at = 0; at < references.length; at += WIDTH.row) {
+      const reference = readNumber(references, at, WIDTH.row);
       const row = withoutFlag(reference);
       const area = areaAt(towns, row);
       if (!isQualified || isInScopes(scopes, area)) {
@@ -91,12 +89,11 @@ export function searchTowns(
       consider(nearMisses(index, key), POINTS.slip, scopes);
     }
   }
-  for (const { name, scopes } of best.length > 0
-    ? []
-    : looseReadingsOf(index, words)) {
-    if (best.length === 0) {
+  if (best.length === 0) {
+    looseReadingsOf(index, words).some(({ name, scopes }) => {
       consider(valueOf(index.keys, bareKeyOf(name)), POINTS.exact, scopes);
-    }
+      return best.length > 0;
+    });
   }
   // America's many Manchesters must not hide England's from an American phone.
   if (best.length > 2) {

@@ -10,22 +10,26 @@ export interface Entry {
   value: string;
 }
 
-/** The start of the last block whose first key is not after this one. */
-function blockFor(table: SortedTable, key: string): number {
+/** Bisection stops at this many characters: less than a block. */
+const CLOSE_ENOUGH = 64;
+
+/** The start of a block shortly before the key's place. */
+function blockBefore(table: SortedTable, key: string): number {
+  // The end of a field sorts before any letter, so a key needs no cutting out.
+  const bound = key + FIELD_END;
+  const width = 1 + bound.length;
   let low = 0;
-  let high = table.length;
-  let block = 0;
-  while (low < high) {
+  let high = table.length - 1;
+  while (high - low > CLOSE_ENOUGH) {
     const middle = Math.floor((low + high) / 2);
-    const start = table.lastIndexOf(BLOCK_END, middle - 1) + 1;
-    if (table.slice(start + 1, table.indexOf(FIELD_END, start)) <= key) {
-      block = start;
-      low = table.indexOf(BLOCK_END, middle) + 1;
+    const start = table.indexOf(BLOCK_END, middle) + 1;
+    if (start < high && table.slice(start + 1, start + width) <= bound) {
+      low = start;
     } else {
-      high = start;
+      high = middle;
     }
   }
-  return block;
+  return low;
 }
 
 export function entriesWithPrefix(
@@ -35,7 +39,7 @@ export function entriesWithPrefix(
 ): Entry[] {
   const entries: Entry[] = [];
   let key = '';
-  let at = blockFor(table, prefix);
+  let at = blockBefore(table, prefix);
   while (at < table.length && entries.length < limit) {
     const keyEnd = table.indexOf(FIELD_END, at);
     const valueEnd = table.indexOf(FIELD_END, keyEnd + 1);

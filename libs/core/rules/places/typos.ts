@@ -5,13 +5,16 @@ import { entriesWithPrefix, valueOf } from './sortedTable';
 /** Slips are forgiven from these sizes: about 50,000 people, and 500,000 in an alternate name. */
 export const LARGE_CITY_SIZE = { own: 47, alternate: 57 };
 
-/** Longer keys are so few that they share one length. */
-const LONGEST = 30;
+/** Longer keys count as this long, since half of one narrows the search enough. */
+const LONGEST = 10;
 
 export const typoKey = (length: number, letters: string): string =>
   writeNumber(Math.min(length, LONGEST), 1) + letters;
 
 function isOneSlipApart(typed: string, name: string): boolean {
+  if (Math.abs(typed.length - name.length) > 1) {
+    return false;
+  }
   let i = 0;
   while (i < typed.length && typed[i] === name[i]) {
     i++;
@@ -27,7 +30,12 @@ function isOneSlipApart(typed: string, name: string): boolean {
 
 function slipsAfter(table: SortedTable, typed: string, intact: number): string {
   let references = '';
-  for (let length = typed.length - 1; length <= typed.length + 1; length++) {
+  const last = Math.min(typed.length + 1, LONGEST);
+  for (
+    let length = Math.min(typed.length - 1, last);
+    length <= last;
+    length++
+  ) {
     const prefix = typoKey(length, typed.slice(0, intact));
     for (const { key, value } of entriesWithPrefix(table, prefix)) {
       if (isOneSlipApart(typed, key.slice(1))) {
