@@ -1,7 +1,7 @@
 // Run with `npx tsx scripts/hijriTable.ts`. Hermes leaves calendars to the phone, so the app carries Node's.
 import { writeFileSync } from 'node:fs';
 import { DAY_MS } from '../libs/common/constants/durations';
-import { dayNumber } from '../libs/core/rules/dates';
+import { dayNumber } from '../libs/common/time/dates';
 import { inRoot } from './paths';
 
 const FIRST_YEAR = 1300;

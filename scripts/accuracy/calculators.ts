@@ -7,7 +7,7 @@ import {
 import type { Method } from '../../libs/common/constants/calculation';
 import type { DayTime } from '../../libs/common/constants/prayers';
 import type { DateKey, Instant } from '../../libs/common/types/time';
-import { dateParts } from '../../libs/core/rules/dates';
+import { dateParts } from '../../libs/common/time/dates';
 import { buildTimetable } from '../../libs/core/rules/timetable/buildTimetable';
 import { defaultCalculation } from '../../libs/core/rules/timetable/countryDefaults';
 import { eachTime } from '../../libs/core/rules/timetable/eachTime';

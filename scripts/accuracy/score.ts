@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '../../libs/common/constants/durations';
 import { DAY_TIMES } from '../../libs/common/constants/prayers';
-import { dayNumber } from '../../libs/core/rules/dates';
+import { dayNumber } from '../../libs/common/time/dates';
 import type { Calculator } from './calculators';
 import type { PrintedTable } from './tables';
 

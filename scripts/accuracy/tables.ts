@@ -2,7 +2,7 @@ import { readFileSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import * as v from 'valibot';
 import { MADHABS, METHODS } from '../../libs/common/constants/calculation';
-import { isDateKey } from '../../libs/core/rules/dates';
+import { isDateKey } from '../../libs/common/time/dates';
 
 /** After 00:00 UTC of the date, or null where none is printed. */
 const Minutes = v.nullable(v.number());

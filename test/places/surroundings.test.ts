@@ -3,7 +3,7 @@ import towns from '../../assets/data/places/towns.json';
 import { distanceKm } from '../../libs/core/rules/geo';
 import { RECORD } from '../../libs/core/rules/places/format';
 import { pointAt } from '../../libs/core/rules/places/towns';
-import { isKnownZone } from '../../libs/core/rules/zones';
+import { isKnownZone } from '../../libs/common/time/zones';
 import { bundledPlaces } from '../../src/services/bundledPlaces';
 
 const places = bundledPlaces();

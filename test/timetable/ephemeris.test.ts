@@ -7,7 +7,7 @@ import {
 } from 'astronomy-engine';
 import { DAY_MS, SECOND_MS } from '../../libs/common/constants/durations';
 import { DAY_TIMES } from '../../libs/common/constants/prayers';
-import { dayNumber } from '../../libs/core/rules/dates';
+import { dayNumber } from '../../libs/common/time/dates';
 import { defaultCalculation } from '../../libs/core/rules/timetable/countryDefaults';
 import { methodDays } from '../../libs/core/rules/timetable/methodDays';
 

@@ -15,11 +15,11 @@ import {
   dateOfDayNumber,
   datesFrom,
   dayNumber,
-} from '../../libs/core/rules/dates';
+} from '../../libs/common/time/dates';
 import { signedDegrees } from '../../libs/core/rules/geo';
 import { tahajjudWindow } from '../../libs/core/rules/tahajjud';
 import { eachTime } from '../../libs/core/rules/timetable/eachTime';
-import { dateInZone, utcOffsetMinutes } from '../../libs/core/rules/zones';
+import { dateInZone, utcOffsetMinutes } from '../../libs/common/time/zones';
 import { REYKJAVIK, TROMSO, minutesBetween, timetableAt } from './support';
 
 const SEED = 1448;

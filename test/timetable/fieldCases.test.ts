@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { DAY_TIMES } from '../../libs/common/constants/prayers';
 import { ROOT } from '../../scripts/paths';
-import { dateInZone } from '../../libs/core/rules/zones';
+import { dateInZone } from '../../libs/common/time/zones';
 import { inspectTimes } from '../../scripts/inspect/times';
 import {
   CAIRO,

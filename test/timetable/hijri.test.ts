@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import type { HijriCorrection } from '../../libs/common/types/hijri';
-import { addDays } from '../../libs/core/rules/dates';
+import { addDays } from '../../libs/common/time/dates';
 import {
   RAMADAN,
   addHijriMonths,

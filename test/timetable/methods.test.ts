@@ -1,6 +1,6 @@
 import { METHODS } from '../../libs/common/constants/calculation';
 import { DAY_MS, MINUTE_MS } from '../../libs/common/constants/durations';
-import { addDays, datesFrom, dayNumber } from '../../libs/core/rules/dates';
+import { addDays, datesFrom, dayNumber } from '../../libs/common/time/dates';
 import { countryDefaults } from '../../libs/core/rules/timetable/countryDefaults';
 import { sunTimes } from '../../libs/core/rules/timetable/sun';
 import {

@@ -1,6 +1,6 @@
 import { DAY_TIMES } from '../../libs/common/constants/prayers';
 import type { Timetable } from '../../libs/common/types/timetable';
-import { addDays } from '../../libs/core/rules/dates';
+import { addDays } from '../../libs/common/time/dates';
 import {
   nextPrayer,
   prayerDate,

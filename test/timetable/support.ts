@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '../../libs/common/constants/durations';
 import type { Calculation, Site } from '../../libs/common/types/timetable';
-import { twoDigits } from '../../libs/core/rules/dates';
+import { twoDigits } from '../../libs/common/time/dates';
 import { buildTimetable } from '../../libs/core/rules/timetable/buildTimetable';
 import { defaultCalculation } from '../../libs/core/rules/timetable/countryDefaults';
-import { instantInZone, minuteOfDay } from '../../libs/core/rules/zones';
+import { instantInZone, minuteOfDay } from '../../libs/common/time/zones';
 
 const site = (lat: number, lon: number, tz: string, country: string): Site => ({
   lat,

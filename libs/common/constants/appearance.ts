@@ -4,6 +4,9 @@ export type Language = (typeof LANGUAGES)[number];
 export const THEMES = ['light', 'dark', 'amoled'] as const;
 export type Theme = (typeof THEMES)[number];
 
+export const BACKGROUNDS = ['lattice', 'dunes', 'arches', 'stars'] as const;
+export type Background = (typeof BACKGROUNDS)[number];
+
 /** PostScript names. Each is also its file's name, which is how Android finds it. */
 export const FACES = {
   quran: 'AmiriQuran-Regular',

@@ -4,6 +4,9 @@ export type DateKey = string;
 /** A Gregorian month, `YYYY-MM`. */
 export type MonthKey = string;
 
+/** What a calendar and a clock show, in no zone: `YYYY-MM-DDTHH:mm`. Sorts in order. */
+export type WallMoment = string;
+
 /** Milliseconds since 1970-01-01T00:00:00Z. */
 export type Instant = number;
 

@@ -1,7 +1,7 @@
 import { MAX_HIJRI_SHIFT_DAYS } from '../../common/constants/calculation';
 import type { HijriCalendar, HijriCorrection } from '../../common/types/hijri';
 import type { CalendarDate, DateKey } from '../../common/types/time';
-import { dateOfDayNumber, dayNumber } from './dates';
+import { dateOfDayNumber, dayNumber } from '../../common/time/dates';
 import { monthIndex, nearestMonthIndex, tableStart } from './ummAlQura';
 
 export const RAMADAN = 9;

@@ -2,9 +2,9 @@ import { DAY_TIMES, PRAYERS } from '../../common/constants/prayers';
 import type { Prayer, TrackedPrayer } from '../../common/constants/prayers';
 import type { DateKey, Instant, Span } from '../../common/types/time';
 import type { Timetable } from '../../common/types/timetable';
-import { addDays } from './dates';
+import { addDays } from '../../common/time/dates';
 import { tahajjudWindow } from './tahajjud';
-import { dateInZone } from './zones';
+import { dateInZone } from '../../common/time/zones';
 
 /** The day that lasts from its Fajr to the next. Far north, a Fajr can come before midnight. */
 export function prayerDate(timetable: Timetable, now: Instant): DateKey {

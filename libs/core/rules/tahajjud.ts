@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../common/constants/durations';
 import type { DateKey, Instant, Span } from '../../common/types/time';
 import type { Timetable } from '../../common/types/timetable';
-import { addDays } from './dates';
+import { addDays } from '../../common/time/dates';
 
 /** The start is rounded up, so that the minute shown is inside the last third. */
 export function lastThird(maghrib: Instant, nextFajr: Instant): Span {

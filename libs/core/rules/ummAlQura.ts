@@ -2,7 +2,7 @@ import {
   HIJRI_LONG_MONTHS,
   HIJRI_TABLE_START,
 } from '../../common/constants/hijriMonths';
-import { dayNumber } from './dates';
+import { dayNumber } from '../../common/time/dates';
 
 const MEAN_MONTH_DAYS = 29.530588;
 const FIRST_INDEX = HIJRI_TABLE_START.year * 12;

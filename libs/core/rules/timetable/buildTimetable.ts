@@ -6,9 +6,9 @@ import type {
   Site,
   Timetable,
 } from '../../../common/types/timetable';
-import { dayNumber } from '../dates';
+import { dayNumber } from '../../../common/time/dates';
 import { isTableRamadan } from '../hijri';
-import { utcOffsetMinutes } from '../zones';
+import { utcOffsetMinutes } from '../../../common/time/zones';
 import { withIshaInOrder, withOffsets } from './ordering';
 import { printedDays } from './printedDays';
 import { remembered } from './remembered';

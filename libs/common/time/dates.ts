@@ -1,5 +1,5 @@
-import { DAY_MS } from '../../common/constants/durations';
-import type { CalendarDate, DateKey, MonthKey } from '../../common/types/time';
+import { DAY_MS } from '../constants/durations';
+import type { CalendarDate, DateKey, MonthKey } from '../types/time';
 
 /** The days that the app accepts. The Hijri table covers more than these. */
 const EARLIEST_DATE: DateKey = '1900-01-01';
@@ -32,10 +32,10 @@ export function dateOfDayNumber(days: number): DateKey {
 
 export function isDateKey(text: string): boolean {
   return (
-    /^\d{4}-\d{2}-\d{2}$/.test(text) &&
+    /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text) &&
     text >= EARLIEST_DATE &&
     text <= LATEST_DATE &&
-    dateOfDayNumber(dayNumber(text)) === text
+    (text.slice(8) <= '28' || dateOfDayNumber(dayNumber(text)) === text)
   );
 }
 
@@ -54,6 +54,8 @@ export function datesFrom(first: DateKey, count: number): DateKey[] {
   return Array.from({ length: count }, (_, i) => dateOfDayNumber(start + i));
 }
 
+export const yearOf = (date: DateKey): number => Number(date.slice(0, 4));
+
 export const monthOf = (date: DateKey): MonthKey => date.slice(0, 7);
 
 export const firstOfMonth = (month: MonthKey): DateKey => `${month}-01`;
@@ -67,4 +69,18 @@ export function datesOfMonth(month: MonthKey): DateKey[] {
   const first = firstOfMonth(month);
   const next = firstOfMonth(addMonths(month, 1));
   return datesFrom(first, daysBetween(first, next));
+}
+
+/** A month as a wall calendar has it: rows of seven, with gaps before its first day and after its last. */
+export function weeksOfMonth(
+  month: MonthKey,
+  firstWeekday: number,
+): (DateKey | undefined)[][] {
+  const dates = datesOfMonth(month);
+  const gaps = (weekdayOf(dates[0]) - firstWeekday + 7) % 7;
+  return Array.from(
+    { length: Math.ceil((gaps + dates.length) / 7) },
+    (_, row) =>
+      Array.from({ length: 7 }, (__, column) => dates[row * 7 + column - gaps]),
+  );
 }

@@ -1,5 +1,5 @@
-import { DAY_MS, MINUTE_MS } from '../../common/constants/durations';
-import type { DateKey, Instant } from '../../common/types/time';
+import { DAY_MS, MINUTE_MS } from '../constants/durations';
+import type { DateKey, Instant } from '../types/time';
 import { dateOfDayNumber, dayNumber } from './dates';
 
 /** Newer zone names, and an equivalent that an older phone knows. */

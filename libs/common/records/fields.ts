@@ -1,0 +1,25 @@
+import * as v from 'valibot';
+import type { NumberRange } from '../constants/limits';
+import { isDateKey } from '../time/dates';
+import { dateOfMoment } from '../time/wallMoments';
+
+export const dateField = v.pipe(v.string(), v.check(isDateKey));
+
+export const timestampField = v.pipe(v.string(), v.isoTimestamp());
+
+export const momentField = v.pipe(
+  v.string(),
+  v.check(
+    text =>
+      /^.{10}T([01]\d|2[0-3]):[0-5]\d$/.test(text) &&
+      isDateKey(dateOfMoment(text)),
+  ),
+);
+
+export const countField = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+
+export const numberIn = ({ min, max }: NumberRange): v.GenericSchema<number> =>
+  v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+
+export const integerIn = (range: NumberRange): v.GenericSchema<number> =>
+  v.pipe(numberIn(range), v.integer());

@@ -1,0 +1,4 @@
+import type { Instant } from '../types/time';
+
+export const timestamp = (instant: Instant): string =>
+  new Date(instant).toISOString();

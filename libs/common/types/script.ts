@@ -1,0 +1,1 @@
+export type Script = 'latin' | 'naskh' | 'nastaliq';
