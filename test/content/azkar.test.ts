@@ -1,9 +1,6 @@
 import { AZKAR } from '../../libs/content/azkar/azkar';
-import {
-  DUAA_CATEGORIES,
-  DUAAS,
-  duaaById,
-} from '../../libs/content/duaas/duaas';
+import { byId } from '../../libs/content/byId';
+import { DUAA_CATEGORIES, DUAAS } from '../../libs/content/duaas/duaas';
 
 const idsOf = (session: keyof typeof AZKAR) =>
   AZKAR[session].map(zikr => zikr.duaaId);
@@ -17,13 +14,13 @@ describe.each([
   it('are at least fifteen duaas of the pool, each once', () => {
     expect(ids.length).toBeGreaterThanOrEqual(15);
     expect(new Set(ids).size).toBe(ids.length);
-    expect(ids.filter(id => !duaaById(id))).toEqual([]);
+    expect(ids.filter(id => !DUAAS.some(duaa => duaa.id === id))).toEqual([]);
   });
 
   it(`use their own wordings, never the ${other}'s`, () => {
     expect(ids.filter(id => id.startsWith(other))).toEqual([]);
     expect(
-      ids.map(id => duaaById(id)!.transliteration.split(' ')[0]),
+      ids.map(id => byId(DUAAS, id).transliteration.split(' ')[0]),
     ).toContain(opening);
   });
 

@@ -1,9 +1,6 @@
 import { LANGUAGES } from '../../libs/common/constants/appearance';
-import {
-  DUAA_CATEGORIES,
-  DUAAS,
-  duaaById,
-} from '../../libs/content/duaas/duaas';
+import { byId } from '../../libs/content/byId';
+import { DUAA_CATEGORIES, DUAAS } from '../../libs/content/duaas/duaas';
 import { loadDuaaTexts } from '../../libs/content/duaas/duaaTexts';
 import { loadQuran } from '../../libs/content/quran/verses';
 import { missingGlyphs } from './glyphs';
@@ -39,11 +36,13 @@ describe('the pool', () => {
     expect(DUAA_CATEGORIES).toHaveLength(10);
     expect(listed.length).toBeGreaterThanOrEqual(48);
     expect(repeated(listed)).toEqual([]);
-    expect(listed.filter(id => !duaaById(id))).toEqual([]);
+    expect(listed.filter(id => !DUAAS.some(duaa => duaa.id === id))).toEqual(
+      [],
+    );
   });
 
   it.each(['', 'unknown', 'constructor'])('has no duaa called "%s"', id => {
-    expect(duaaById(id)).toBeUndefined();
+    expect(() => byId(DUAAS, id)).toThrow('No content has the id');
   });
 
   it.each([
@@ -53,7 +52,7 @@ describe('the pool', () => {
     ['falaq', 113, 1, 5],
     ['nas', 114, 1, 6],
   ])('gives %s the verses of its recitation', (id, surah, from, to) => {
-    expect(duaaById(id)).toMatchObject({ verses: { surah, from, to } });
+    expect(byId(DUAAS, id)).toMatchObject({ verses: { surah, from, to } });
   });
 });
 
@@ -155,6 +154,6 @@ describe('the texts', () => {
     ['ur', 'keeping-prayer', 'ابراہیم: 40–41'],
   ] as const)('in %s cite %s as %s', async (language, id, citation) => {
     const texts = await loadDuaaTexts(language);
-    expect(texts.source(duaaById(id)!.source)).toBe(citation);
+    expect(texts.source(byId(DUAAS, id).source)).toBe(citation);
   });
 });

@@ -1,6 +1,6 @@
 import type { Collection, Source } from '../duaas/duaas';
 
-interface Zikr {
+export interface Zikr {
   duaaId: string;
   times: number;
   /** The report that gives the practice and its count. One that names no count means once. */

@@ -35,6 +35,3 @@ export const DUAA_CATEGORIES: readonly {
   id,
   duaaIds: CATEGORIES[id],
 }));
-
-export const duaaById = (id: string): Duaa | undefined =>
-  DUAAS.find(duaa => duaa.id === id);
