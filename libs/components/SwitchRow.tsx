@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { Switch } from 'react-native';
+import { usePalette } from '../styles/PaletteScope';
+import { ListRow, type RowTexts } from './ListRow';
+
+interface Props extends RowTexts {
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+/** A thumb can use the whole row; a screen reader finds the switch itself. */
+export function SwitchRow({ value, onChange, ...texts }: Props): ReactNode {
+  const { accent, outline, onHero } = usePalette();
+  return (
+    <ListRow
+      {...texts}
+      role={undefined}
+      accessible={false}
+      tabIndex={-1}
+      onPress={() => onChange(!value)}
+      trailing={
+        <Switch
+          aria-label={texts.title}
+          value={value}
+          onValueChange={onChange}
+          trackColor={{ true: accent, false: outline }}
+          thumbColor={onHero}
+        />
+      }
+    />
+  );
+}
