@@ -1,0 +1,69 @@
+import * as v from 'valibot';
+import { TASBIH } from '../../common/records/catalogue';
+import {
+  tallySchema,
+  type TasbihCounter,
+} from '../../common/records/remembrance';
+import { timestamp } from '../../common/time/timestamps';
+import { newId } from '../../core/rules/ids';
+import {
+  activeCounter,
+  withCounter,
+  withWidgetTaps,
+} from '../../core/rules/tasbih';
+import type { Thunk } from '../types';
+import { changeRecord } from './records';
+
+type CounterFields = Pick<TasbihCounter, 'label' | 'count' | 'target'>;
+
+export const changeCounter = (
+  change: (counter: TasbihCounter) => Partial<CounterFields>,
+): Thunk =>
+  changeRecord(TASBIH, (tasbih, now) => {
+    const counter = activeCounter(tasbih);
+    return withCounter(tasbih, {
+      ...counter,
+      ...change(counter),
+      updatedAt: timestamp(now),
+    });
+  });
+
+/** Takes up the counter with this id where it left off, or starts one. */
+export const startCounter = (
+  { label, target }: Omit<CounterFields, 'count'>,
+  id?: string,
+): Thunk =>
+  changeRecord(TASBIH, (tasbih, now) =>
+    withCounter(
+      tasbih,
+      tasbih.counters.find(counter => counter.id === id) ?? {
+        id: id ?? newId(now),
+        label,
+        count: 0,
+        target,
+        updatedAt: timestamp(now),
+      },
+    ),
+  );
+
+/** The last counter stays. */
+export const deleteCounter = (id: string): Thunk =>
+  changeRecord(TASBIH, tasbih => {
+    const counters = tasbih.counters.filter(counter => counter.id !== id);
+    return counters.length > 0 ? { ...tasbih, counters } : tasbih;
+  });
+
+export function collectWidgetTaps(): Thunk {
+  return (dispatch, _getState, { sharedStore, widgetQueue }) =>
+    widgetQueue('collect', async () => {
+      const text = await sharedStore.readTally();
+      if (text !== null) {
+        const tally = v.parse(tallySchema, JSON.parse(text));
+        await dispatch(
+          changeRecord(TASBIH, (tasbih, now) =>
+            withWidgetTaps(tasbih, tally, now),
+          ),
+        );
+      }
+    });
+}

@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { wake } from '../actions/lifecycle';
+import { saveRecords } from '../actions/saving';
+import { useAppDispatch, useAppSelector } from './useStore';
+
+const SAVE_RETRY_MS = 5000;
+
+/** Wakes the app's work at launch and on resume, and keeps at a save that has failed. */
+export function useWake(): void {
+  const dispatch = useAppDispatch();
+  const saveFailed = useAppSelector(state => state.status.saveFailed);
+
+  useEffect(() => {
+    dispatch(wake());
+    const changes = AppState.addEventListener('change', state =>
+      state === 'active' ? dispatch(wake()) : dispatch(saveRecords()),
+    );
+    return () => changes.remove();
+  }, [dispatch]);
+
+  useEffect(() => {
+    if (saveFailed) {
+      const timer = setInterval(() => dispatch(saveRecords()), SAVE_RETRY_MS);
+      return () => clearInterval(timer);
+    }
+  }, [dispatch, saveFailed]);
+}
