@@ -8,12 +8,13 @@ import {
   METHODS,
 } from '../../libs/common/constants/calculation';
 import type { Instant } from '../../libs/common/types/time';
-import { isDateKey } from '../../libs/core/rules/dates';
+import { isDateKey } from '../../libs/common/time/dates';
+import { isKnownZone } from '../../libs/common/time/zones';
 import { tahajjudWindow } from '../../libs/core/rules/tahajjud';
 import { buildTimetable } from '../../libs/core/rules/timetable/buildTimetable';
 import { defaultCalculation } from '../../libs/core/rules/timetable/countryDefaults';
 import { eachTime } from '../../libs/core/rules/timetable/eachTime';
-import { isKnownZone } from '../../libs/core/rules/zones';
+import { countryCode, readQuestion } from './question';
 
 const between = (min: number, max: number): v.GenericSchema<number> =>
   v.pipe(v.number(), v.minValue(min), v.maxValue(max));
@@ -36,13 +37,7 @@ const Question = v.object({
     v.check(isKnownZone, 'Expected a time zone such as Europe/London'),
   ),
   method: v.picklist(METHODS),
-  country: v.optional(
-    v.pipe(
-      v.string(),
-      v.toUpperCase(),
-      v.regex(/^[A-Z]{2}$/, 'Expected a two-letter country code'),
-    ),
-  ),
+  country: countryCode,
   groundM: v.optional(between(-500, 9000)),
   madhab: v.optional(v.picklist(MADHABS)),
   highLatRule: v.optional(v.picklist(HIGH_LAT_RULES)),
@@ -54,15 +49,10 @@ const Question = v.object({
 const iso = (instant: Instant): string => new Date(instant).toISOString();
 
 export function inspectTimes(input: unknown): unknown {
-  const result = v.safeParse(Question, input);
-  if (!result.success) {
-    throw new Error(
-      result.issues
-        .map(issue => `${v.getDotPath(issue) ?? 'input'}: ${issue.message}`)
-        .join('; '),
-    );
-  }
-  const { date, lat, lon, tz, country, groundM, ...chosen } = result.output;
+  const { date, lat, lon, tz, country, groundM, ...chosen } = readQuestion(
+    Question,
+    input,
+  );
   const timetable = buildTimetable(
     { lat, lon, tz, country, groundM },
     { ...defaultCalculation(country), ...chosen },

@@ -1,0 +1,15 @@
+<!DOCTYPE html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Ibkar</title>
+    <link rel="icon" href="/images/icon.svg" />
+    <link rel="stylesheet" href="/preview.css" />
+  </head>
+  <body>
+    <main id="app"></main>
+    <div id="tools"></div>
+    <script type="module" src="/main.tsx"></script>
+  </body>
+</html>
