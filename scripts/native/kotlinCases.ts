@@ -4,6 +4,7 @@ import { execFileSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { ringShare } from '../../libs/core/rules/tasbih';
 import cases from '../../test/fixtures/widgetCases.json';
 import { inRoot } from '../paths';
 
@@ -57,23 +58,26 @@ const checks = [
       expected,
     ),
   ),
-  call('checkAndroidOnlyRules'),
+  ...[0, 1, 33].flatMap(target =>
+    [0, 1, 32, 33, 34, 66, 67].map(count =>
+      call('checkRingShare', count, target, ringShare({ count, target })),
+    ),
+  ),
 ];
 
 const folder = mkdtempSync(path.join(tmpdir(), 'ibkar-kotlin-'));
 try {
   const main = path.join(folder, 'Main.kt');
   const jar = path.join(folder, 'cases.jar');
-  writeFileSync(main, `fun main() {\n${checks.join('\n')}\n}\n`);
+  writeFileSync(
+    main,
+    `fun main() {\n${checks.join('\n')}\ncheckAndroidOnlyRules()\n}\n`,
+  );
   execFileSync('kotlinc', [...SOURCES, main, '-include-runtime', '-d', jar], {
     stdio: 'inherit',
   });
   execFileSync('java', ['-cp', jar, 'MainKt'], { stdio: 'inherit' });
-  console.log(
-    `Kotlin agrees with all ${
-      Object.values(cases).flat().length
-    } shared cases.`,
-  );
+  console.log(`Kotlin agrees with all ${checks.length} shared cases.`);
 } finally {
   rmSync(folder, { recursive: true });
 }

@@ -1,6 +1,7 @@
 import app.ibkar.rules.NextPrayer
 import app.ibkar.rules.nameOfDay
 import app.ibkar.rules.nextPrayer
+import app.ibkar.rules.ringShare
 import app.ibkar.rules.tasbihCount
 import java.time.LocalDate
 import java.util.TimeZone
@@ -70,4 +71,12 @@ fun checkTasbihCount(
     expected: Long,
 ) {
     assertEqual(name, tasbihCount(count, counterId, seenTallyId, tapsSeen, tallyId, taps), expected)
+}
+
+fun checkRingShare(
+    count: Long,
+    target: Long,
+    expected: Number,
+) {
+    assertEqual("the ring at $count of $target", ringShare(count, target), expected.toFloat())
 }
