@@ -12,6 +12,27 @@ import {
   read,
 } from './androidProject';
 
+/** Notifee's core ships compiled. This is from android/src/main/AndroidManifest.xml in its repository. */
+const NOTIFEE_CORE = {
+  version: '9.1.8',
+  exactAlarmReceiver: 'app.notifee.core.AlarmPermissionBroadcastReceiver',
+  permissions: [
+    'ACCESS_NETWORK_STATE',
+    'ACCESS_NOTIFICATION_POLICY',
+    'BROADCAST_CLOSE_SYSTEM_DIALOGS',
+    'FOREGROUND_SERVICE',
+    'INTERNET',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
+    'SCHEDULE_EXACT_ALARM',
+    'VIBRATE',
+    'WAKE_LOCK',
+  ],
+};
+
+const manifestOf = (buildType: string) =>
+  `android/app/src/${buildType}/AndroidManifest.xml`;
+
 const short = (permission: string) => permission.split('.').pop();
 
 function permissions(manifest: string, node?: 'remove') {
@@ -20,6 +41,15 @@ function permissions(manifest: string, node?: 'remove') {
     short,
   );
 }
+
+const components = (node?: 'remove') =>
+  names(
+    elements(MANIFEST).filter(
+      ({ tag, attributes }) =>
+        ['application', 'activity', 'receiver', 'service'].includes(tag) &&
+        attributes.node === node,
+    ),
+  );
 
 function inside(component: string, tag: string) {
   return elements(MANIFEST)
@@ -33,13 +63,17 @@ test('asks only for the permissions that the app uses', () => {
     'ACCESS_COARSE_LOCATION',
     'ACCESS_FINE_LOCATION',
     'ACCESS_NETWORK_STATE',
+    'ACCESS_NOTIFICATION_POLICY',
     'POST_NOTIFICATIONS',
     'RECEIVE_BOOT_COMPLETED',
     'SCHEDULE_EXACT_ALARM',
     'VIBRATE',
-    'WAKE_LOCK',
     'BILLING',
   ]);
+});
+
+test('knows the manifest of the installed Notifee', () => {
+  expect(dependencies['@notifee/react-native']).toBe(NOTIFEE_CORE.version);
 });
 
 test("keeps or strips each permission in a library's manifest", () => {
@@ -51,13 +85,13 @@ test("keeps or strips each permission in a library's manifest", () => {
   expect([
     ...permissions(MANIFEST),
     ...permissions(MANIFEST, 'remove'),
-  ]).toEqual(expect.arrayContaining(merged));
+    ...permissions(manifestOf('release'), 'remove'),
+  ]).toEqual(expect.arrayContaining([...merged, ...NOTIFEE_CORE.permissions]));
 });
 
 test('reaches the network in a debug build alone', () => {
-  const of = (type: string) => `android/app/src/${type}/AndroidManifest.xml`;
-  expect(permissions(of('debug'))).toEqual(['INTERNET']);
-  expect(permissions(of('release'), 'remove')).toEqual(['INTERNET']);
+  expect(permissions(manifestOf('debug'))).toEqual(['INTERNET']);
+  expect(permissions(manifestOf('release'), 'remove')).toEqual(['INTERNET']);
 });
 
 test.each(['cloud-backup', 'device-transfer'])(
@@ -93,10 +127,7 @@ test('declares exactly the components that the Kotlin defines', () => {
       const [folder] = captures(source, /^package app\.ibkar(.*)$/gm);
       return captures(source, component).map(name => `${folder}.${name}`);
     });
-  const declared = elements(MANIFEST).filter(({ tag }) =>
-    ['application', 'activity', 'receiver', 'service'].includes(tag),
-  );
-  expect(names(declared)).toEqual(defined.sort());
+  expect(components()).toEqual(defined.sort());
 });
 
 test('opens ibkar:// links', () => {
@@ -117,7 +148,17 @@ test('rearms after each event that loses or shifts alarms', () => {
     name: '.rearm.RearmService',
     permission: 'android.permission.BIND_JOB_SERVICE',
   });
-  expect(read(`${KOTLIN}/rearm/RearmService.kt`)).toContain('"IbkarRearm"');
+  const [task] = captures(
+    read(`${KOTLIN}/rearm/RearmService.kt`),
+    /TASK = "(\w+)"/g,
+  );
+  expect(read('src/services/backgroundEvents.ts')).toContain(
+    `registerHeadlessTask('${task}'`,
+  );
+});
+
+test('keeps Notifee from replaying past alerts on a grant of exact alarms', () => {
+  expect(components('remove')).toEqual([NOTIFEE_CORE.exactAlarmReceiver]);
 });
 
 test.each(['Prayer', 'Names', 'Tasbih'])(

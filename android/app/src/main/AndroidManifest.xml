@@ -8,16 +8,17 @@
     <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
     <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" />
     <uses-permission android:name="android.permission.VIBRATE" />
-    <uses-permission android:name="android.permission.WAKE_LOCK" />
     <uses-permission android:name="com.android.vending.BILLING" />
     <!-- Gives no network access. Without it, Android throws when one of Google's libraries asks whether the phone is online. -->
     <uses-permission android:name="android.permission.ACCESS_NETWORK_STATE" />
+    <!-- Gives no control of Do Not Disturb by itself. Without it, Xiaomi phones start with pop-up alerts off. -->
+    <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" />
 
     <!-- Merged in by libraries, for features that Ibkar does not use. -->
-    <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove" />
     <uses-permission android:name="android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS" tools:node="remove" />
     <uses-permission android:name="android.permission.FOREGROUND_SERVICE" tools:node="remove" />
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
+    <uses-permission android:name="android.permission.WAKE_LOCK" tools:node="remove" />
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
 
     <!-- The location permissions would otherwise hide the app from devices that cannot locate themselves. -->
@@ -28,20 +29,6 @@
         <intent>
             <action android:name="android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS" />
         </intent>
-        <package android:name="com.asus.mobilemanager" />
-        <package android:name="com.coloros.oppoguardelf" />
-        <package android:name="com.coloros.safecenter" />
-        <package android:name="com.htc.pitroad" />
-        <package android:name="com.huawei.systemmanager" />
-        <package android:name="com.iqoo.secure" />
-        <package android:name="com.letv.android.letvsafe" />
-        <package android:name="com.meizu.safe" />
-        <package android:name="com.miui.securitycenter" />
-        <package android:name="com.oneplus.security" />
-        <package android:name="com.oppo.safe" />
-        <package android:name="com.samsung.android.lool" />
-        <package android:name="com.samsung.android.sm" />
-        <package android:name="com.vivo.permissionmanager" />
     </queries>
 
     <application
@@ -86,6 +73,12 @@
                 <action android:name="android.app.action.SCHEDULE_EXACT_ALARM_PERMISSION_STATE_CHANGED" />
             </intent-filter>
         </receiver>
+
+        <!-- On a grant of exact alarms it would arm every stored alert, and so sound the past ones. -->
+        <receiver
+            android:name="app.notifee.core.AlarmPermissionBroadcastReceiver"
+            tools:ignore="MissingClass"
+            tools:node="remove" />
 
         <service
             android:name=".rearm.RearmService"
