@@ -1,7 +1,11 @@
 import { readFileSync } from 'node:fs';
+import { AndroidImportance } from '@notifee/react-native/dist/types/NotificationAndroid';
 import validateNotification from '@notifee/react-native/dist/validators/validateNotification';
 import validateTrigger from '@notifee/react-native/dist/validators/validateTrigger';
+import type { Alert } from '../../libs/core/ports/NotificationScheduler';
 import { inPackage, inRoot } from '../../scripts/paths';
+import type { NotifeeLibrary } from '../../src/services/notifee/notifeeLibrary';
+import { notificationOf } from '../../src/services/notifee/notification';
 
 const notifeeSource = (file: string) =>
   readFileSync(
@@ -23,14 +27,16 @@ describe('the background refresh', () => {
     'utf8',
   );
 
-  /** Keys, with their values unless those vary from alert to alert. */
+  const HELD_IN_NAMES = ['timestamp', 'at', 'threadId'];
+
+  /** Keys, with their values where Swift writes those out. */
   const asSwift = (payload: object): string[] =>
     Object.entries(payload).flatMap(([key, value]) => {
       if (typeof value === 'object') {
         return [`"${key}": `, ...asSwift(value)];
       }
-      const varies = value === 'varies' || key === 'timestamp';
-      return `"${key}": ${varies ? '' : JSON.stringify(value)}`;
+      const isNamed = value === 'varies' || HELD_IN_NAMES.includes(key);
+      return `"${key}": ${isNamed ? '' : JSON.stringify(value)}`;
     });
 
   it("stores its payload under Notifee's keys", () => {
@@ -39,17 +45,23 @@ describe('the background refresh', () => {
     expect(keys(swift)).toEqual(keys(notifeeSource('NotifeeCoreUtil.h')));
   });
 
-  it('writes every field and default that Notifee would', () => {
-    const notification = validateNotification({
+  it("writes every field that the app would, with Notifee's defaults", () => {
+    const alert: Alert = {
       id: 'varies',
+      at: Date.now() * 2,
       title: 'varies',
       body: 'varies',
-      data: { link: 'varies', at: 'varies' },
-      ios: { threadId: 'varies', interruptionLevel: 'timeSensitive' },
-    });
-    const trigger = validateTrigger({ type: 0, timestamp: Date.now() * 2 });
+      link: 'varies',
+      sound: { kind: 'silent' },
+      soundName: '',
+    };
+    const notification = validateNotification(
+      notificationOf(alert, 'exact', { AndroidImportance } as NotifeeLibrary),
+    );
+    const trigger = validateTrigger({ type: 0, timestamp: alert.at });
     const expected = [...asSwift(notification), ...asSwift(trigger)];
     expect(expected).toContain('"banner": true');
     expect(expected.filter(entry => !swift.includes(entry))).toEqual([]);
+    expect(swift).toContain(`let threadId = "${notification.ios?.threadId}"`);
   });
 });
