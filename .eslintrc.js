@@ -56,7 +56,8 @@ module.exports = {
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
   ignorePatterns: ['/android', '/ios', '/assets', 'build', 'test-results'],
-  rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+  settings: { 'import/ignore': ['node_modules'] },
+  rules: { 'import/no-cycle': 'error' },
   overrides: [
     { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     { files: ['*.config.js', '.eslintrc.js'], env: { node: true } },

@@ -10,6 +10,7 @@ const KINDS = {
   primary: { ground: 'accent', tone: 'onHue' },
   tonal: { ground: 'tint', tone: 'accent' },
   plain: { ground: null, tone: 'accent' },
+  onHero: { ground: 'veil', tone: 'onHero' },
   danger: { ground: 'red', tone: 'onHue' },
   plainDanger: { ground: null, tone: 'red' },
 } as const;

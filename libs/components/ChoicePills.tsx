@@ -21,7 +21,9 @@ export function ChoicePills<Value extends string | number>({
   selected,
   onSelect,
 }: Props<Value>): ReactNode {
-  const { field, accent } = usePalette();
+  const { field, card, accent } = usePalette();
+  // Until one is chosen, each stands out from the track, to show that it can be tapped.
+  const untouched = !options.includes(selected as Value);
   return (
     <View
       role="radiogroup"
@@ -38,6 +40,7 @@ export function ChoicePills<Value extends string | number>({
             layout.centre,
             layout.grow,
             styles.pill,
+            untouched && { backgroundColor: card },
             option === selected && { backgroundColor: accent },
           ]}
         >
@@ -58,8 +61,9 @@ const styles = StyleSheet.create({
   track: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    gap: 4,
     padding: 4,
     borderRadius: RADII.pill,
   },
-  pill: { paddingHorizontal: 10, borderRadius: RADII.pill - 4 },
+  pill: { paddingHorizontal: 8, borderRadius: RADII.pill - 4 },
 });

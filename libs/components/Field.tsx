@@ -33,6 +33,8 @@ export interface FieldProps
   error?: string;
   /** More than one makes it a text area, which grows with its text. */
   lines?: number;
+  /** `card` for a field that stands on the page itself. */
+  ground?: 'field' | 'card';
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -44,6 +46,7 @@ export function Field({
   hideLabel,
   error,
   lines = 1,
+  ground = 'field',
   leading,
   trailing,
   ...input
@@ -78,7 +81,7 @@ export function Field({
           styles.box,
           !trailing && styles.closed,
           {
-            backgroundColor: palette.field,
+            backgroundColor: palette[ground],
             borderColor: error ? palette.red : edge,
           },
         ]}

@@ -43,7 +43,7 @@ export function QuranText({ verses, marked = [] }: Props): ReactNode {
       <Fragment key={index}>
         {index > 0 && ' '}
         {marked.includes(index + 1) ? (
-          <Text testID="marked-word" style={mark}>
+          <Text testID="marked-word" style={[styles.marked, mark]}>
             {word}
           </Text>
         ) : (
@@ -74,4 +74,5 @@ export function QuranText({ verses, marked = [] }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   text: { textAlign: 'center', writingDirection: 'rtl' },
+  marked: { borderRadius: 12 },
 });

@@ -12,6 +12,7 @@ export function SearchField(
     <Field
       {...props}
       hideLabel
+      ground="card"
       placeholder={props.label}
       autoCapitalize="none"
       autoCorrect={false}

@@ -1,6 +1,6 @@
 export * from './art/AppMark';
 export * from './art/Backdrop';
-export * from './art/Rosette';
+export * from './art/Medallion';
 export * from './art/StarNumber';
 export * from './Await';
 export * from './Button';

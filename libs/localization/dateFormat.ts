@@ -25,7 +25,12 @@ export function buildDateFormat(t: TFunction): DateFormat {
   function fields(date: DateKey) {
     const { year, month, day } = dateParts(date);
     const weekday = names.weekdays[weekdayOf(date)];
-    return { year, month: names.months[month - 1], day, weekday };
+    return {
+      year,
+      month: names.months[month - 1],
+      day: day === 1 ? t('dates.firstDay') : day,
+      weekday,
+    };
   }
 
   return {

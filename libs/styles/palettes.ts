@@ -42,7 +42,7 @@ const light: Palette = {
   dark: false,
   page: '#F3F7FF',
   card: '#FFFFFF',
-  field: '#EBEFF6',
+  field: '#E7ECF4',
   hairline: '#E1E5EC',
   outline: '#85858A',
   text: '#000000',

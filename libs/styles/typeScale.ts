@@ -11,7 +11,7 @@ interface TypeRole {
 }
 
 const ROLES = {
-  name: { size: 54, weight: '700', maxScale: 1 },
+  name: { size: 50, weight: '700', maxScale: 1 },
   countdown: { size: 46, weight: '800', leading: 1.15, maxScale: 1 },
   display: { size: 34, weight: '700', leading: 1.2, maxScale: 1.3 },
   title: { size: 28, weight: '700', leading: 1.25, maxScale: 1.3 },
@@ -44,7 +44,7 @@ const SCRIPTS = {
   nastaliq: {
     regular: FACES.nastaliq,
     bold: FACES.nastaliqBold,
-    size: 0.95,
+    size: 1,
     leading: 2.5,
   },
 };

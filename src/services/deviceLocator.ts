@@ -26,7 +26,11 @@ export const deviceLocator: Locator = {
         ({ coords }) =>
           resolve({ point: { lat: coords.latitude, lon: coords.longitude } }),
         () => resolve({ fault: 'unavailable' }),
-        { enableHighAccuracy: true, timeout: 20000, maximumAge: 30000 },
+        {
+          accuracy: { android: 'high', ios: 'nearestTenMeters' },
+          timeout: 20000,
+          maximumAge: 30000,
+        },
       ),
     );
   },

@@ -46,7 +46,7 @@ export interface TimeBasis {
 export interface PrayerTime {
   /** The printed minute. */
   at: Instant;
-  /** When to alert: never before the sun has passed the zenith or set. */
+  /** When to alert: not before the sun has passed the zenith or set, unless the user's offset asks it. */
   alertAt: Instant;
   estimated: boolean;
   basis: TimeBasis;

@@ -1,41 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Copy, IconButton, Panel, Rosette } from '../../../libs/components';
+import { Copy, IconButton } from '../../../libs/components';
 import type { DivineName } from '../../../libs/content/names/names';
-import { useWording } from '../../../libs/localization/WordingScope';
-import { layout, RADII } from '../../../libs/styles/metrics';
-
-export function NamePlate({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <Panel flush ground="hero" style={styles.plate}>
-      <Rosette />
-      {children}
-    </Panel>
-  );
-}
-
-export function NameInLarge({ name }: { name: DivineName }): ReactNode {
-  const { rtl } = useWording();
-  return (
-    <View>
-      <Copy
-        arabic
-        variant={name.arabic.includes(' ') ? 'display' : 'name'}
-        tone="onHero"
-        align="center"
-        headingLevel={2}
-      >
-        {name.arabic}
-      </Copy>
-      {!rtl && (
-        <Copy variant="headline" tone="onHero" align="center">
-          {name.transliteration}
-        </Copy>
-      )}
-    </View>
-  );
-}
+import { layout } from '../../../libs/styles/metrics';
+import { NamePlate } from './NamePlate';
 
 interface Props {
   name: DivineName;
@@ -45,14 +14,11 @@ interface Props {
 export function NameHero({ name, onStep }: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <NamePlate>
-      <View aria-live="polite" style={styles.centre}>
-        <NameInLarge name={name} />
-        <Copy variant="reading" tone="onHero" align="center">
-          {name.meaning}
-        </Copy>
-      </View>
-      <View style={[layout.row, styles.foot]}>
+    <NamePlate name={name}>
+      <Copy variant="reading" tone="onHero" align="center">
+        {name.meaning}
+      </Copy>
+      <View style={layout.row}>
         <IconButton
           icon="chevron-left"
           tone="onHero"
@@ -65,7 +31,7 @@ export function NameHero({ name, onStep }: Props): ReactNode {
             {t('names.root')}
           </Copy>
           <Copy arabic variant="label" tone="onHero">
-            {name.root}
+            {name.root.replace(/ /g, '  ')}
           </Copy>
         </View>
         <IconButton
@@ -81,20 +47,6 @@ export function NameHero({ name, onStep }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  plate: {
-    minHeight: 300,
-    justifyContent: 'center',
-    borderRadius: RADII.hero,
-    overflow: 'hidden',
-    padding: 12,
-  },
-  centre: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    paddingTop: 28,
-    paddingHorizontal: 8,
-  },
-  foot: { marginTop: 4 },
   root: {
     flex: 1,
     flexDirection: 'row',

@@ -6,7 +6,7 @@ import type { DivineName } from '../../../libs/content/names/names';
 import { useWording } from '../../../libs/localization/WordingScope';
 import { layout } from '../../../libs/styles/metrics';
 import { spokenName } from '../../sections/names/spokenName';
-import { NameInLarge, NamePlate } from './NameHero';
+import { NamePlate } from './NamePlate';
 
 interface Props {
   name: DivineName;
@@ -21,17 +21,14 @@ export function StudyCard({ name, cover }: Props): ReactNode {
   );
   const reveal = (
     <Button
-      kind="tonal"
+      kind="onHero"
       icon="eye-outline"
       label={t(`names.study.reveal.${cover}`)}
       onPress={() => setCovered(null)}
     />
   );
   return (
-    <NamePlate>
-      <View style={[layout.centre, styles.name]}>
-        {covered === 'name' ? reveal : <NameInLarge name={name} />}
-      </View>
+    <NamePlate name={name} cover={covered === 'name' && reveal}>
       <View style={[layout.centre, styles.meaning]}>
         {covered === 'meaning' ? (
           reveal
@@ -46,6 +43,5 @@ export function StudyCard({ name, cover }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  name: { minHeight: 150 },
   meaning: { minHeight: 72 },
 });

@@ -3,7 +3,6 @@ import { ENTITLEMENT } from '../../../libs/common/records/catalogue';
 import { dateInZone } from '../../../libs/common/time/zones';
 import {
   Button,
-  Copy,
   ListRow,
   Note,
   Page,
@@ -21,6 +20,7 @@ import {
 } from '../../../libs/redux/hooks/useStore';
 import { BrandHero } from '../../sections/BrandHero';
 import { Plans } from './Plans';
+import { Terms } from './Terms';
 
 const BENEFITS = [
   { gate: 'entry', icon: 'calendar-edit' },
@@ -75,9 +75,7 @@ export function PremiumScreen(): ReactNode {
       {restoring.result && (
         <Note kind="done" text={t(`premium.outcomes.${restoring.result}`)} />
       )}
-      <Copy variant="caption" tone="muted" align="center">
-        {t('premium.terms')}
-      </Copy>
+      <Terms />
     </Page>
   );
 }

@@ -41,7 +41,7 @@ export function FastCard(): ReactNode {
       onPress={() => navigate('Fasting')}
       style={layout.row}
     >
-      <IconBadge solid icon="moon-waning-crescent" hue="gold" size={44} />
+      <IconBadge icon="moon-waning-crescent" hue="gold" size={44} />
       <View style={layout.fill}>
         <Copy variant="strong">
           {t(afterSunset ? 'today.suhoorEnds' : 'today.iftarAt', { time })}
