@@ -9,18 +9,19 @@ import {
 } from '../../libs/common/constants/calculation';
 import { HOUR_MS, MINUTE_MS } from '../../libs/common/constants/durations';
 import { DAY_TIMES } from '../../libs/common/constants/prayers';
-import type { Timetable } from '../../libs/common/types/timetable';
 import {
   addDays,
   dateOfDayNumber,
   datesFrom,
   dayNumber,
 } from '../../libs/common/time/dates';
+import { dateInZone, utcOffsetMinutes } from '../../libs/common/time/zones';
+import type { Timetable } from '../../libs/common/types/timetable';
 import { signedDegrees } from '../../libs/core/rules/geo';
 import { tahajjudWindow } from '../../libs/core/rules/tahajjud';
 import { eachTime } from '../../libs/core/rules/timetable/eachTime';
-import { dateInZone, utcOffsetMinutes } from '../../libs/common/time/zones';
-import { REYKJAVIK, TROMSO, minutesBetween, timetableAt } from './support';
+import { REYKJAVIK, TROMSO } from '../fakes/places';
+import { minutesBetween, timetableAt } from './support';
 
 const SEED = 1448;
 

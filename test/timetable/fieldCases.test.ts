@@ -1,8 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { DAY_TIMES } from '../../libs/common/constants/prayers';
-import { ROOT } from '../../scripts/paths';
 import { dateInZone } from '../../libs/common/time/zones';
 import { inspectTimes } from '../../scripts/inspect/times';
+import { ROOT } from '../../scripts/paths';
 import {
   CAIRO,
   JAKARTA,
@@ -10,9 +10,8 @@ import {
   LOS_ANGELES,
   MAKKAH,
   TROMSO,
-  clock,
-  timetableAt,
-} from './support';
+} from '../fakes/places';
+import { clock, timetableAt } from './support';
 
 it('follows a clock change', () => {
   const timetable = timetableAt(CAIRO);

@@ -13,9 +13,8 @@ import {
   MAKKAH,
   REYKJAVIK,
   TEHRAN,
-  minutesBetween,
-  timetableAt,
-} from './support';
+} from '../fakes/places';
+import { minutesBetween, timetableAt } from './support';
 
 const YEAR = datesFrom('2027-01-01', 365);
 const SEASONS = ['2027-03-20', '2027-06-21', '2027-09-23', '2027-12-21'];

@@ -1,6 +1,6 @@
 import { DAY_TIMES } from '../../libs/common/constants/prayers';
-import type { Timetable } from '../../libs/common/types/timetable';
 import { addDays } from '../../libs/common/time/dates';
+import type { Timetable } from '../../libs/common/types/timetable';
 import {
   nextPrayer,
   prayerDate,
@@ -8,15 +8,8 @@ import {
 } from '../../libs/core/rules/prayerDay';
 import { lastThird, tahajjudWindow } from '../../libs/core/rules/tahajjud';
 import { eachTime } from '../../libs/core/rules/timetable/eachTime';
-import {
-  CAIRO,
-  LONDON,
-  TROMSO,
-  clock,
-  instantAt,
-  minutesBetween,
-  timetableAt,
-} from './support';
+import { CAIRO, LONDON, TROMSO } from '../fakes/places';
+import { clock, instantAt, minutesBetween, timetableAt } from './support';
 
 const MONDAY = '2027-06-21';
 const TUESDAY = '2027-06-22';

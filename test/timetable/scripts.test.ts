@@ -2,7 +2,7 @@ import { byApp } from '../../scripts/accuracy/calculators';
 import { missedTargets, score } from '../../scripts/accuracy/score';
 import type { PrintedTable } from '../../scripts/accuracy/tables';
 import { inspectTimes } from '../../scripts/inspect/times';
-import { MAKKAH } from './support';
+import { MAKKAH } from '../fakes/places';
 
 describe('inspecting times', () => {
   const question = { ...MAKKAH, date: '2027-02-08', method: 'UmmAlQura' };

@@ -25,6 +25,8 @@ const SOUND_ALIKE: [RegExp, string][] = [
 const soundOf = (folded: string): string =>
   SOUND_ALIKE.reduce((text, [from, to]) => text.replace(from, to), folded);
 
+const consonantsOf = (sound: string): string => sound.replace(/[aiu]/g, '');
+
 /** "Ar-", "al ", "ال" and the "Ya" of calling. */
 const OPENING = /^((ya|[ae](l|r|s|sh|ch|sch|t|d|z|n|dh)|يا) |ال)/;
 
@@ -69,11 +71,17 @@ export function buildNameSearch<Name extends Searchable>(
       const found = [
         forms.some(form => row.spellings.includes(form)),
         sounds((sound, wanted) => sound === wanted),
+        row.meaning === ` ${words.join(' ')}`,
         sounds((sound, wanted) => sound.startsWith(wanted)),
         words.every(word => row.meaning.includes(` ${word}`)),
         row.roots.includes(typed.replace(/ /g, '')),
         sounds((sound, wanted) => wanted.length > 2 && sound.includes(wanted)),
         typed.length > 2 && words.every(word => row.meaning.includes(word)),
+        sounds(
+          (sound, wanted) =>
+            consonantsOf(wanted).length > 3 &&
+            consonantsOf(sound) === consonantsOf(wanted),
+        ),
       ].indexOf(true);
       return found < 0 ? NO_MATCH : found;
     }
