@@ -18,6 +18,6 @@ export default defineConfig(({ mode }) => {
     optimizeDeps: {
       rolldownOptions: { resolve: { extensions }, transform: { define } },
     },
-    build: { outDir: '../build/preview', emptyOutDir: true },
+    build: { outDir: '../build/preview', emptyOutDir: true, chunkSizeWarningLimit: 5000 },
   };
 });
