@@ -6,15 +6,16 @@ import {
 } from 'adhan';
 import type { Method } from '../../libs/common/constants/calculation';
 import type { DayTime } from '../../libs/common/constants/prayers';
-import type { DateKey, Instant } from '../../libs/common/types/time';
 import { dateParts } from '../../libs/common/time/dates';
+import type { DateKey, Instant } from '../../libs/common/types/time';
+import type { Calculation, Site } from '../../libs/common/types/timetable';
 import { buildTimetable } from '../../libs/core/rules/timetable/buildTimetable';
 import { defaultCalculation } from '../../libs/core/rules/timetable/countryDefaults';
 import { eachTime } from '../../libs/core/rules/timetable/eachTime';
-import type { PrintedPlace } from './tables';
 
+type Setting = Site & Pick<Calculation, 'madhab'>;
 type DayCalculator = (date: DateKey) => Record<DayTime, Instant>;
-export type Calculator = (place: PrintedPlace, method: Method) => DayCalculator;
+export type Calculator = (place: Setting, method: Method) => DayCalculator;
 
 /** The Muslim World League's is the nearest for every other method. */
 const NEAREST_PRESET: Partial<Record<Method, () => CalculationParameters>> = {
@@ -34,7 +35,7 @@ const NEAREST_PRESET: Partial<Record<Method, () => CalculationParameters>> = {
   MoonsightingCommittee: CalculationMethod.MoonsightingCommittee,
 };
 
-export function byApp(place: PrintedPlace, method: Method): DayCalculator {
+export function byApp(place: Setting, method: Method): DayCalculator {
   const timetable = buildTimetable(place, {
     ...defaultCalculation(place.country),
     method,
@@ -43,7 +44,7 @@ export function byApp(place: PrintedPlace, method: Method): DayCalculator {
   return date => eachTime(name => timetable.on(date)[name].at);
 }
 
-export function byPreset(place: PrintedPlace, method: Method): DayCalculator {
+export function byPreset(place: Setting, method: Method): DayCalculator {
   const point = new Coordinates(place.lat, place.lon);
   const parameters = (
     NEAREST_PRESET[method] ?? CalculationMethod.MuslimWorldLeague

@@ -46,31 +46,36 @@ test('a new user who refuses location reaches Today by a search, and an alert co
     .toBe('2027-02-15-dhuhr');
 });
 
-test('with no signal the times show, and a tick changes the countdown alone', async ({
-  app,
-  page,
-  context,
-}) => {
-  await app.open('/today');
-  await launchIsOver(page);
-  await context.setOffline(true);
-  await app.role('tab', 'More').click();
-  await app.role('tab', 'Today').click();
-  await expect(app.button(/^Asr, 15:3\d/)).toBeVisible();
-  await app.setClock('2027-01-07T10:00:05Z');
-  const changed = await page.evaluate(
-    () =>
-      new Promise(resolve =>
-        new MutationObserver(changes =>
-          resolve(changes.map(({ target }) => target.textContent)),
-        ).observe(document.getElementById('app'), {
-          subtree: true,
-          childList: true,
-          characterData: true,
-        }),
-      ),
-  );
-  expect(changed).toEqual([expect.stringMatching(/^02:3\d:\d\d$/)]);
+test.describe('with no signal', () => {
+  // The browser asks for its tab's icon again whenever the address changes.
+  test.use({ expectedError: /icon\.svg$/ });
+
+  test('the times show, and a tick changes the countdown alone', async ({
+    app,
+    page,
+    context,
+  }) => {
+    await app.open('/today');
+    await launchIsOver(page);
+    await context.setOffline(true);
+    await app.role('tab', 'More').click();
+    await app.role('tab', 'Today').click();
+    await expect(app.button(/^Asr, 15:3\d/)).toBeVisible();
+    await app.setClock('2027-01-07T10:00:05Z');
+    const changed = await page.evaluate(
+      () =>
+        new Promise(resolve =>
+          new MutationObserver(changes =>
+            resolve(changes.map(({ target }) => target.textContent)),
+          ).observe(document.getElementById('app'), {
+            subtree: true,
+            childList: true,
+            characterData: true,
+          }),
+        ),
+    );
+    expect(changed).toEqual([expect.stringMatching(/^02:3\d:\d\d$/)]);
+  });
 });
 
 test('Hanafi moves Asr later, and its alerts with it', async ({ app }) => {

@@ -76,7 +76,9 @@ export const test = base.extend({
     page.on('pageerror', error => faults.push(error.message));
     page.on(
       'console',
-      message => message.type() === 'error' && faults.push(message.text()),
+      message =>
+        message.type() === 'error' &&
+        faults.push(`${message.text()} ${message.location().url}`),
     );
     page.on(
       'request',
