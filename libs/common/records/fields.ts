@@ -2,18 +2,19 @@ import * as v from 'valibot';
 import type { NumberRange } from '../constants/limits';
 import { isDateKey } from '../time/dates';
 import { dateOfMoment } from '../time/wallMoments';
+import type { WallMoment } from '../types/time';
 
 export const dateField = v.pipe(v.string(), v.check(isDateKey));
 
 export const timestampField = v.pipe(v.string(), v.isoTimestamp());
 
-export const momentField = v.pipe(
-  v.string(),
-  v.check(
-    text =>
-      /^.{10}T([01]\d|2[0-3]):[0-5]\d$/.test(text) &&
-      isDateKey(dateOfMoment(text)),
-  ),
+const WALL_MOMENT = /^.{10}T(?:[01]\d|2[0-3]):[0-5]\d$/;
+
+export const momentField = v.custom<WallMoment>(
+  text =>
+    typeof text === 'string' &&
+    WALL_MOMENT.test(text) &&
+    isDateKey(dateOfMoment(text)),
 );
 
 export const countField = v.pipe(v.number(), v.safeInteger(), v.minValue(0));

@@ -1,9 +1,9 @@
 import { DAY_MS } from '../constants/durations';
 import type { CalendarDate, DateKey, MonthKey } from '../types/time';
 
-/** The days that the app accepts. The Hijri table covers more than these. */
-const EARLIEST_DATE: DateKey = '1900-01-01';
-const LATEST_DATE: DateKey = '2150-12-31';
+/** From 1900 to 2150, which the Hijri table covers, with each month's own length. */
+const DATE_KEY =
+  /^(?:(?:19|20)\d\d|21[0-4]\d|2150)-(?!02-3|(?:0[469]|11)-31)(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
 
 export const twoDigits = (value: number): string =>
   value < 10 ? `0${value}` : `${value}`;
@@ -32,10 +32,8 @@ export function dateOfDayNumber(days: number): DateKey {
 
 export function isDateKey(text: string): boolean {
   return (
-    /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/.test(text) &&
-    text >= EARLIEST_DATE &&
-    text <= LATEST_DATE &&
-    (text.slice(8) <= '28' || dateOfDayNumber(dayNumber(text)) === text)
+    DATE_KEY.test(text) &&
+    (!text.endsWith('02-29') || dateOfDayNumber(dayNumber(text)) === text)
   );
 }
 

@@ -21,7 +21,7 @@ function blockBefore(table: SortedTable, key: string): number {
   let low = 0;
   let high = table.length - 1;
   while (high - low > CLOSE_ENOUGH) {
-    const middle = Math.floor((low + high) / 2);
+    const middle = (low + high - ((low + high) % 2)) / 2;
     const start = table.indexOf(BLOCK_END, middle) + 1;
     if (start < high && table.slice(start + 1, start + width) <= bound) {
       low = start;
@@ -36,18 +36,22 @@ export function entriesWithPrefix(
   table: SortedTable,
   prefix: string,
   limit: number = Infinity,
+  accepts?: (key: string) => boolean,
 ): Entry[] {
+  // The end of a block sorts after any letter.
+  const beyond = prefix + BLOCK_END;
   const entries: Entry[] = [];
   let key = '';
   let at = blockBefore(table, prefix);
   while (at < table.length && entries.length < limit) {
     const keyEnd = table.indexOf(FIELD_END, at);
     const valueEnd = table.indexOf(FIELD_END, keyEnd + 1);
-    key = key.slice(0, readNumber(table, at, 1)) + table.slice(at + 1, keyEnd);
-    if (key >= prefix) {
-      if (!key.startsWith(prefix)) {
-        break;
-      }
+    const shared = readNumber(table, at, 1);
+    key = key.slice(0, shared) + table.slice(at + 1, keyEnd);
+    if (key >= beyond) {
+      break;
+    }
+    if (key >= prefix && (!accepts || accepts(key))) {
       entries.push({ key, value: table.slice(keyEnd + 1, valueEnd) });
     }
     at = valueEnd + (table[valueEnd + 1] === BLOCK_END ? 2 : 1);

@@ -11,24 +11,33 @@ const LONGEST = 10;
 export const typoKey = (length: number, letters: string): string =>
   writeNumber(Math.min(length, LONGEST), 1) + letters;
 
-function isOneSlipApart(typed: string, name: string): boolean {
-  if (Math.abs(typed.length - name.length) > 1) {
+/** The first `intact` letters are known to agree. */
+function isOneSlipApart(typed: string, name: string, intact: number): boolean {
+  if (typed.length > name.length + 1 || name.length > typed.length + 1) {
     return false;
   }
-  let i = 0;
+  let i = intact;
   while (i < typed.length && typed[i] === name[i]) {
     i++;
   }
-  if (typed.length !== name.length) {
-    return typed.length > name.length
-      ? typed.endsWith(name.slice(i))
-      : name.endsWith(typed.slice(i));
+  let typedEnd = typed.length;
+  let nameEnd = name.length;
+  while (
+    typedEnd > i &&
+    nameEnd > i &&
+    typed[typedEnd - 1] === name[nameEnd - 1]
+  ) {
+    typedEnd--;
+    nameEnd--;
   }
-  const swapped = typed[i] === name[i + 1] && typed[i + 1] === name[i];
-  return name.endsWith(typed.slice(swapped ? i + 2 : i + 1));
+  return typedEnd === i + 2 && nameEnd === i + 2
+    ? typed[i] === name[i + 1] && typed[i + 1] === name[i]
+    : typedEnd < i + 2 && nameEnd < i + 2;
 }
 
 function slipsAfter(table: SortedTable, typed: string, intact: number): string {
+  const isSlip = (key: string): boolean =>
+    isOneSlipApart(typed, key.slice(1), intact);
   let references = '';
   const last = Math.min(typed.length + 1, LONGEST);
   for (
@@ -37,10 +46,8 @@ function slipsAfter(table: SortedTable, typed: string, intact: number): string {
     length++
   ) {
     const prefix = typoKey(length, typed.slice(0, intact));
-    for (const { key, value } of entriesWithPrefix(table, prefix)) {
-      if (isOneSlipApart(typed, key.slice(1))) {
-        references += value;
-      }
+    for (const entry of entriesWithPrefix(table, prefix, Infinity, isSlip)) {
+      references += entry.value;
     }
   }
   return references;
