@@ -1,5 +1,5 @@
 import { LANGUAGES, THEMES } from '../libs/common/constants/appearance';
-import { ADHAN, PLACE, PREFERENCES } from '../libs/common/records/catalogue';
+import { PLACE, PREFERENCES } from '../libs/common/records/catalogue';
 import type { Services } from '../libs/core/ports/Services';
 import { placeOfTown } from '../libs/core/rules/savedPlace';
 import { defaultCalculation } from '../libs/core/rules/timetable/countryDefaults';
@@ -55,7 +55,7 @@ export async function setStoreScene(
       await alertAccess.requestPermission();
       const place = placeOfTown(town, clock.now());
       await dispatch(
-        finishOnboarding(place, defaultCalculation(town.country), ADHAN.empty),
+        finishOnboarding(place, defaultCalculation(town.country), 'voice'),
       );
     }
   }

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Animated,
@@ -40,6 +41,8 @@ export function Sheet({
   const { t } = useTranslation();
   const { page, scrim, outline } = usePalette();
   const insets = useSafeAreaInsets();
+  const screen = useContext(NavigationContext);
+  useEffect(() => screen?.addListener('blur', onClose), [screen, onClose]);
   const opacity = useEasedValue(1, 0);
   const translateY = opacity.interpolate({
     inputRange: [0, 1],

@@ -13,7 +13,8 @@ const VERBS = new Map<string, Verb>([
 
 async function answer(verb: Verb, line: string): Promise<unknown> {
   try {
-    return await verb(JSON.parse(line));
+    // A null field is one left out.
+    return await verb(JSON.parse(line, (_, value) => value ?? undefined));
   } catch (error) {
     return { error: (error as Error).message };
   }

@@ -3,11 +3,11 @@ import { LANGUAGES } from '../../libs/common/constants/appearance';
 import { loadNames } from '../../libs/content/names/names';
 import { loadQuran } from '../../libs/content/quran/verses';
 import { buildNameSearch } from '../../libs/core/rules/names/nameSearch';
-import { readQuestion } from './question';
+import { oneOf, readQuestion } from './question';
 
 const Question = v.object({
-  lang: v.picklist(LANGUAGES),
-  query: v.nullish(v.union([v.string(), v.number()]), ''),
+  lang: oneOf(LANGUAGES),
+  query: v.optional(v.union([v.string(), v.number()]), ''),
 });
 
 export async function inspectNames(input: unknown): Promise<unknown> {

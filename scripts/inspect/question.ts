@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-export const countryCode = v.nullish(
+export const countryCode = v.optional(
   v.pipe(
     v.string(),
     v.trim(),
@@ -10,6 +10,20 @@ export const countryCode = v.nullish(
   ),
   '',
 );
+
+/** One of these words, in any letter case. */
+export const oneOf = <Word extends string>(
+  words: readonly Word[],
+): v.GenericSchema<string, Word> =>
+  v.pipe(
+    v.string(),
+    v.transform(
+      (typed): string =>
+        words.find(word => word.toLowerCase() === typed.trim().toLowerCase()) ??
+        typed,
+    ),
+    v.picklist(words),
+  );
 
 /** Throws an error that names each bad field. */
 export function readQuestion<Question>(

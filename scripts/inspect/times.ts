@@ -7,14 +7,14 @@ import {
   MAX_OFFSET_MINUTES,
   METHODS,
 } from '../../libs/common/constants/calculation';
-import type { Instant } from '../../libs/common/types/time';
 import { isDateKey } from '../../libs/common/time/dates';
 import { isKnownZone } from '../../libs/common/time/zones';
+import type { Instant } from '../../libs/common/types/time';
 import { tahajjudWindow } from '../../libs/core/rules/tahajjud';
 import { buildTimetable } from '../../libs/core/rules/timetable/buildTimetable';
 import { defaultCalculation } from '../../libs/core/rules/timetable/countryDefaults';
 import { eachTime } from '../../libs/core/rules/timetable/eachTime';
-import { countryCode, readQuestion } from './question';
+import { countryCode, oneOf, readQuestion } from './question';
 
 const between = (min: number, max: number): v.GenericSchema<number> =>
   v.pipe(v.number(), v.minValue(min), v.maxValue(max));
@@ -36,11 +36,11 @@ const Question = v.object({
     v.string(),
     v.check(isKnownZone, 'Expected a time zone such as Europe/London'),
   ),
-  method: v.picklist(METHODS),
+  method: oneOf(METHODS),
   country: countryCode,
   groundM: v.optional(between(-500, 9000)),
-  madhab: v.optional(v.picklist(MADHABS)),
-  highLatRule: v.optional(v.picklist(HIGH_LAT_RULES)),
+  madhab: v.optional(oneOf(MADHABS)),
+  highLatRule: v.optional(oneOf(HIGH_LAT_RULES)),
   elevationM: v.optional(between(0, MAX_ELEVATION_M)),
   offsets: v.optional(v.strictObject(eachTime(() => Offset))),
   customAngles: v.optional(v.object({ fajr: Angle, isha: Angle })),

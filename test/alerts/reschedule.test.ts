@@ -6,17 +6,21 @@ import {
   PREFERENCES,
 } from '../../libs/common/records/catalogue';
 import { correctMonth } from '../../libs/core/rules/hijri';
+import { placeOfTown } from '../../libs/core/rules/savedPlace';
+import { defaultCalculation } from '../../libs/core/rules/timetable/countryDefaults';
 import {
   logFast,
   markPrayer,
   writeEntry,
 } from '../../libs/redux/actions/journal';
 import { wake } from '../../libs/redux/actions/lifecycle';
+import { finishOnboarding } from '../../libs/redux/actions/place';
 import { changeRecord, patchRecord } from '../../libs/redux/actions/records';
 import { mendAlerts, testAdhan } from '../../libs/redux/alerts/alertActions';
 import { rescheduleAlerts } from '../../libs/redux/alerts/rescheduleAlerts';
 import { selectAlertTroubles } from '../../libs/redux/selectors/alerts';
 import { CAIRO, LONDON, MAKKAH, REYKJAVIK } from '../fakes/places';
+import { fakeServices } from '../fakes/services';
 import { failing } from '../fakes/storage';
 import { appAt, launch, offsetBy, settle, start } from '../support/app';
 import { clock, minutesBetween, timetableAt } from '../timetable/support';
@@ -168,6 +172,14 @@ describe('suhoor and iftar', () => {
       '2027-02-10-maghrib',
       '2027-02-11-suhoor',
     ]);
+  });
+
+  it('do not come to someone who chose no notifications at the start', async () => {
+    const app = await launch(fakeServices(IN_RAMADAN));
+    await app.run(
+      finishOnboarding(placeOfTown(MAKKAH, 0), defaultCalculation('SA'), 'off'),
+    );
+    expect([ids(app), app.state().status.alertsUntil]).toEqual([[], null]);
   });
 
   it('wait for a Ramadan that began a day later', async () => {

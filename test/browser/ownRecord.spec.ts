@@ -61,6 +61,24 @@ test('a range over 3 to 5 Ramadan excuses the prayers and leaves three fasts to 
   await expect(app.role('checkbox', 'Dhuhr prayed')).toBeEnabled();
 });
 
+test('past dates entered at night, with no time, mean whole days', async ({
+  app,
+}) => {
+  await app.open('/private', { now: '2027-02-15T21:00:00+03:00' });
+  await app.button('Add past dates').click();
+  for (const [end, day] of [
+    [/^Start/, /10 February/],
+    [/^End/, /12 February/],
+  ]) {
+    await app.button(end).click();
+    await app.role('radio', day).click();
+    await app.button('Done').click();
+  }
+  await app.button('Save').click();
+  await app.role('tab', 'Fasting').click();
+  await expect(app.button('To make up 3 days')).toBeVisible();
+});
+
 test('a make-up fast against nothing owed asks for the fasts from before', async ({
   app,
 }) => {

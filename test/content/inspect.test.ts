@@ -18,7 +18,7 @@ it('inspect names answers each line, and a bad one with its error', () => {
     'names',
     '{"lang":"en","query":"Raheem"}',
     '',
-    '{"lang":"ur"}',
+    '{"lang":"UR","query":null}',
     '{"lang":"xx"}',
     'oops',
   );

@@ -47,7 +47,12 @@ const ACTIONS = {
     return savePeriod({ id: start, start, end: open ? null : end });
   },
   counter: (id, label) => startCounter({ label, target: null }, id),
-  count: count => changeCounter(() => ({ count })),
+  count: count => dispatch =>
+    Promise.all(
+      [ACTIONS.counter('a', ''), changeCounter(() => ({ count }))].map(
+        dispatch,
+      ),
+    ),
   theme: theme => patchRecord(PREFERENCES, { theme }),
   method: method => changeCalculation({ method }),
   adhan: mode => patchRecord(ADHAN, { asr: { mode, voiceId: 'second' } }),

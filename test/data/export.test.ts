@@ -1,6 +1,10 @@
 import Papa from 'papaparse';
 import { PRAYERS } from '../../libs/common/constants/prayers';
-import { writeEntry } from '../../libs/redux/actions/journal';
+import {
+  logFast,
+  markPrayer,
+  writeEntry,
+} from '../../libs/redux/actions/journal';
 import { fakeServices } from '../fakes/services';
 import format1 from '../fixtures/exportFormat1.json';
 import { exported, launch, onDisk, restore } from '../support/app';
@@ -30,7 +34,12 @@ it('prayers and fasts inside a range are exported as excused, though none is sto
 it.each(['json', 'csv'])(
   '%s without the private dates has no trace of them',
   async kind => {
-    const text = await exported(await restored(), kind, false);
+    const app = await restored();
+    await app.run(markPrayer('2027-02-10', 'asr', 'excused'));
+    await app.run(
+      logFast('2027-02-12', { type: 'ramadan', status: 'excused', note: '' }),
+    );
+    const text = await exported(app, kind, false);
     expect(text).toContain('2027-02-08');
     expect(text).not.toMatch(/2027-02-1[012]|derived/);
   },

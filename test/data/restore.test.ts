@@ -1,9 +1,11 @@
 import { ENTITLEMENT } from '../../libs/common/records/catalogue';
 import { datesFrom } from '../../libs/common/time/dates';
+import { defaultCalculation } from '../../libs/core/rules/timetable/countryDefaults';
 import { savePeriod, writeEntry } from '../../libs/redux/actions/journal';
+import { changeCounter } from '../../libs/redux/actions/tasbih';
 import { previewRestore } from '../../libs/redux/backup/restoreData';
 import { selectLaunchStage } from '../../libs/redux/selectors/launch';
-import { CAIRO } from '../fakes/places';
+import { CAIRO, LONDON } from '../fakes/places';
 import { fakeServices } from '../fakes/services';
 import { failing } from '../fakes/storage';
 import format1 from '../fixtures/exportFormat1.json';
@@ -62,7 +64,8 @@ it.each([
 it('says what it will add before it adds it', async () => {
   const app = await newPhone();
   expect((await preview(app, FILE)).additions).toEqual({
-    settings: true,
+    settings: Object.keys(format1.settings),
+    opensPeriod: false,
     marks: true,
     entries: 1,
     fasts: 2,
@@ -106,6 +109,38 @@ it('a range left open in an old file does not swallow a later one', async () => 
   expect(onDisk(app).periods.map(({ end }) => end.slice(0, 10))).toEqual([
     '2027-02-14',
     '2027-03-15',
+  ]);
+});
+
+it('warns when the file would turn Private mode on', async () => {
+  const { additions } = await preview(
+    await newPhone(),
+    edited({ periods: [{ ...format1.periods[0], end: null }] }),
+  );
+  expect(additions.opensPeriod).toBe(true);
+});
+
+it.each([
+  [LONDON, format1.settings.calculation],
+  [CAIRO, defaultCalculation('EG')],
+])(
+  'after onboarding in $name, a London file’s calculation is taken only in its own country',
+  async (town, calculation) => {
+    const app = await appAt(town, '2027-04-01T00:00:00Z');
+    await restore(app, FILE);
+    expect(onDisk(app)).toMatchObject({
+      calculation,
+      preferences: { crashReports: false },
+    });
+  },
+);
+
+it('a tap on the new phone’s tasbih does not cost the file’s counter', async () => {
+  const app = await appAt(LONDON, '2027-04-01T00:00:00Z');
+  await app.run(changeCounter(() => ({ count: 1 })));
+  await restore(app, FILE);
+  expect(onDisk(app).tasbih.counters.map(({ count }) => count)).toEqual([
+    1, 41,
   ]);
 });
 

@@ -34,7 +34,9 @@ it('restoring into a used phone removes no entry, fast or mark, and twice is the
         );
       }
       expect(
-        Object.values((await preview(app, file)).additions).filter(Boolean),
+        Object.values((await preview(app, file)).additions)
+          .flat()
+          .filter(Boolean),
       ).toEqual([]);
       await restore(app, file);
       expect(await everything(app)).toEqual(once);

@@ -1,7 +1,10 @@
 import { addDays } from '../../libs/common/time/dates';
 import { fastStatusesOn, fastTypesOn } from '../../libs/core/rules/fastDays';
 import { buildHijriCalendar, correctMonth } from '../../libs/core/rules/hijri';
-import { makeUpBalance } from '../../libs/core/rules/makeUpBalance';
+import {
+  makeUpBalance,
+  typedByCalendar,
+} from '../../libs/core/rules/makeUpBalance';
 import { upcomingOccasions } from '../../libs/core/rules/occasions';
 
 const hijri = buildHijriCalendar([]);
@@ -58,6 +61,23 @@ it.each([
   '%j with %i owed from before leave %i to make up',
   (fasts, owedBefore, balance) => {
     expect(makeUpBalance(logged(...fasts), owedBefore)).toBe(balance);
+  },
+);
+
+it.each([
+  [1, '2027-02-08', 'ramadan', 'missed', 3],
+  [-1, '2027-02-07', 'makeup', 'kept', 3],
+  [-1, '2027-02-07', 'makeup', 'missed', 4],
+])(
+  'with Ramadan moved by %i, %s logged as %s and %s leaves %i of 3 owed',
+  (shift, date, type, status, balance) => {
+    const corrected = buildHijriCalendar(correctMonth([], 1448, 9, shift));
+    expect(
+      makeUpBalance(
+        typedByCalendar({ [date]: { type, status } }, corrected),
+        3,
+      ),
+    ).toBe(balance);
   },
 );
 

@@ -6,8 +6,12 @@ import {
   makeUpBalance,
   withExcusedFasts,
 } from '../../libs/core/rules/makeUpBalance';
-import { periodFault, withPeriod } from '../../libs/core/rules/periods';
-import { MAKKAH } from '../fakes/places';
+import {
+  periodFault,
+  periodsAfterMove,
+  withPeriod,
+} from '../../libs/core/rules/periods';
+import { JAKARTA, MAKKAH } from '../fakes/places';
 import { instantAt, timetableAt } from '../timetable/support';
 
 const timetable = timetableAt(MAKKAH);
@@ -103,6 +107,14 @@ describe('ranges', () => {
     expect(
       withPeriod(stored, range('2027-01-03T00:00', '2027-01-07T00:00', 'new')),
     ).toEqual([range('2027-01-01T00:00', '2027-01-09T00:00', 'new'), apart]);
+  });
+
+  it('stay begun after a move west, and otherwise keep their clock time', () => {
+    const open = [range('2027-01-07T09:00', null)];
+    const startAfterMove = now =>
+      periodsAfterMove(open, JAKARTA.tz, MAKKAH.tz, Date.parse(now))[0].start;
+    expect(startAfterMove('2027-01-07T03:00:00Z')).toBe('2027-01-07T05:00');
+    expect(startAfterMove('2027-01-09T03:00:00Z')).toBe('2027-01-07T09:00');
   });
 
   it('are repaired by one edit when the end was forgotten', () => {

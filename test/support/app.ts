@@ -1,4 +1,3 @@
-import { ADHAN } from '../../libs/common/records/catalogue';
 import { placeOfTown } from '../../libs/core/rules/savedPlace';
 import { defaultCalculation } from '../../libs/core/rules/timetable/countryDefaults';
 import { eachTime } from '../../libs/core/rules/timetable/eachTime';
@@ -51,7 +50,7 @@ export async function onboarded(services, town, calculation = {}) {
     finishOnboarding(
       placeOfTown(town, app.clock.now()),
       { ...defaultCalculation(town.country), ...calculation },
-      ADHAN.empty,
+      'voice',
     ),
   );
   return app;

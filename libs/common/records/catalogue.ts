@@ -89,6 +89,7 @@ export const ADHAN = record('adhan', adhanSchema, adhanForAll('voice'));
 export const HIJRI = record('hijri', hijriCorrectionsSchema, []);
 export const ANSWERS = record<Answers>('answers', answersSchema, {
   phoneZone: '',
+  movedFrom: null,
   dismissed: [],
 });
 export const ENTITLEMENT = record(

@@ -28,15 +28,15 @@ export type DayEntry = v.InferOutput<typeof entrySchema>;
 export type EntryTexts = Omit<DayEntry, 'createdAt' | 'updatedAt'>;
 
 /** Its ends are clock readings, so that a move abroad does not shift past days. */
-const periodSchema = v.pipe(
-  v.object({
-    id: v.string(),
-    start: momentField,
-    end: v.nullable(momentField),
-    updatedAt: timestampField,
-  }),
-  v.check(({ start, end }) => end === null || start <= end),
-);
+const periodSchema = v.object({
+  id: v.string(),
+  start: momentField,
+  end: v.nullable(momentField),
+  updatedAt: timestampField,
+});
 export type PeriodRange = v.InferOutput<typeof periodSchema>;
 
-export const periodsSchema = v.array(periodSchema);
+export const periodsSchema = v.pipe(
+  v.array(periodSchema),
+  v.everyItem(({ start, end }) => end === null || start <= end),
+);

@@ -82,6 +82,8 @@ export const hijriCorrectionsSchema = v.array(
 export const answersSchema = v.object({
   /** The phone's zone when the place was last known to be right. */
   phoneZone: v.string(),
+  /** The country that the calculation was chosen for, while the offer after a move is unanswered. */
+  movedFrom: v.nullable(v.string()),
   dismissed: v.array(v.string()),
 });
 export type Answers = v.InferOutput<typeof answersSchema>;

@@ -17,8 +17,12 @@ import type { Timetable } from '../../common/types/timetable';
 import { RAMADAN } from './hijri';
 import { prayerSpan } from './prayerDay';
 
-/** `inPeriod` shows as excused, and is never stored. */
-export type PrayerStanding = MarkStatus | 'inPeriod' | 'unmarked';
+/** `inPeriod` shows as excused, and is never stored. A prayer marked as prayed stays so. */
+export type PrayerStanding =
+  | MarkStatus
+  | 'inPeriod'
+  | 'prayedInPeriod'
+  | 'unmarked';
 
 function spanOf({ start, end }: PeriodRange, tz: string): Span {
   return {
@@ -52,10 +56,12 @@ export function prayerStandings(
 
   return prayer => {
     const status = marks[prayer]?.status;
-    const inPeriod =
-      status !== 'prayed' &&
-      near.some(range => excuses(range, prayerSpan(timetable, date, prayer)));
-    return inPeriod ? 'inPeriod' : status ?? 'unmarked';
+    if (
+      near.some(range => excuses(range, prayerSpan(timetable, date, prayer)))
+    ) {
+      return status === 'prayed' ? 'prayedInPeriod' : 'inPeriod';
+    }
+    return status ?? 'unmarked';
   };
 }
 

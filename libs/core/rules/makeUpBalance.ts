@@ -1,5 +1,7 @@
 import type { Fast, FastsByDate } from '../../common/records/fasts';
+import type { HijriCalendar } from '../../common/types/hijri';
 import type { DateKey } from '../../common/types/time';
+import { RAMADAN } from './hijri';
 
 export interface ShownFast extends Omit<Fast, 'updatedAt'> {
   /** Excused by a private-mode range, whatever is stored beneath. */
@@ -7,6 +9,24 @@ export interface ShownFast extends Omit<Fast, 'updatedAt'> {
 }
 
 export type ShownFasts = Record<DateKey, ShownFast>;
+
+/** A Hijri correction can move a logged day into Ramadan or out of it, and its type follows. */
+export function typedByCalendar(
+  stored: FastsByDate,
+  calendar: HijriCalendar,
+): FastsByDate {
+  const fasts = { ...stored };
+  for (const date of Object.keys(stored)) {
+    const inRamadan = calendar.dateOf(date).month === RAMADAN;
+    if (inRamadan !== (stored[date].type === 'ramadan')) {
+      fasts[date] = {
+        ...stored[date],
+        type: inRamadan ? 'ramadan' : 'voluntary',
+      };
+    }
+  }
+  return fasts;
+}
 
 export function withExcusedFasts(
   stored: FastsByDate,

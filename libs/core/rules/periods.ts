@@ -1,5 +1,7 @@
 import type { PeriodRange } from '../../common/records/journal';
-import type { WallMoment } from '../../common/types/time';
+import { timestamp } from '../../common/time/timestamps';
+import { instantOfMoment, momentInZone } from '../../common/time/wallMoments';
+import type { Instant, WallMoment } from '../../common/types/time';
 
 type PeriodEnds = Pick<PeriodRange, 'start' | 'end'>;
 
@@ -55,3 +57,18 @@ export function withPeriod(
 
 export const openPeriod = (ranges: PeriodRange[]): PeriodRange | undefined =>
   ranges.find(({ end }) => end === null);
+
+/** A move west can set the clock back to before an open range's start, which then takes the new zone's reading. */
+export function periodsAfterMove(
+  ranges: PeriodRange[],
+  fromZone: string,
+  toZone: string,
+  now: Instant,
+): PeriodRange[] {
+  const open = openPeriod(ranges);
+  if (!open || open.start <= momentInZone(now, toZone)) {
+    return ranges;
+  }
+  const start = momentInZone(instantOfMoment(open.start, fromZone), toZone);
+  return withPeriod(ranges, { ...open, start, updatedAt: timestamp(now) });
+}

@@ -9,14 +9,22 @@ import type { Instant } from '../../common/types/time';
 export const activeCounter = ({ counters, activeId }: Tasbih): TasbihCounter =>
   counters.find(({ id }) => id === activeId) ?? counters[0];
 
+/** False for the counter that the app starts with, until it is changed. */
+export const isUsed = ({ updatedAt }: TasbihCounter): boolean =>
+  Date.parse(updatedAt) > 0;
+
 /** Adds or replaces a counter, and makes it the one in hand. */
-export function withCounter(tasbih: Tasbih, counter: TasbihCounter): Tasbih {
-  const known = tasbih.counters.some(({ id }) => id === counter.id);
+export function withCounter(
+  tasbih: Tasbih,
+  counter: TasbihCounter,
+  replacedId: string = counter.id,
+): Tasbih {
+  const known = tasbih.counters.some(({ id }) => id === replacedId);
   return {
     ...tasbih,
     activeId: counter.id,
     counters: known
-      ? tasbih.counters.map(old => (old.id === counter.id ? counter : old))
+      ? tasbih.counters.map(old => (old.id === replacedId ? counter : old))
       : [...tasbih.counters, counter],
   };
 }

@@ -15,7 +15,7 @@ export interface MoveOffer {
 }
 
 export function offerAfterMove(
-  from: Site,
+  fromCountry: string,
   to: Site,
   calculation: Calculation,
 ): MoveOffer | null {
@@ -26,7 +26,7 @@ export function offerAfterMove(
       calculation.elevationM > 0 ||
       Object.values(calculation.offsets).some(minutes => minutes !== 0),
   };
-  return from.country !== to.country && (offer.method || offer.adjusted)
+  return fromCountry !== (to.country ?? '') && (offer.method || offer.adjusted)
     ? offer
     : null;
 }

@@ -8,6 +8,7 @@ import { timestamp } from '../../common/time/timestamps';
 import { newId } from '../../core/rules/ids';
 import {
   activeCounter,
+  isUsed,
   withCounter,
   withWidgetTaps,
 } from '../../core/rules/tasbih';
@@ -21,11 +22,13 @@ export const changeCounter = (
 ): Thunk =>
   changeRecord(TASBIH, (tasbih, now) => {
     const counter = activeCounter(tasbih);
-    return withCounter(tasbih, {
-      ...counter,
-      ...change(counter),
-      updatedAt: timestamp(now),
-    });
+    // Every phone starts with the same counter, and a restore must tell them apart.
+    const id = isUsed(counter) ? counter.id : newId(now);
+    return withCounter(
+      tasbih,
+      { ...counter, ...change(counter), id, updatedAt: timestamp(now) },
+      counter.id,
+    );
   });
 
 /** Takes up the counter with this id where it left off, or starts one. */

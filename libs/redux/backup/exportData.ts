@@ -2,6 +2,7 @@ import { dateInZone } from '../../common/time/zones';
 import { writeCsv } from '../../core/rules/backup/backupCsv';
 import { writeBackup } from '../../core/rules/backup/backupJson';
 import { exportRows } from '../../core/rules/backup/exportRows';
+import { withoutPeriods } from '../../core/rules/backup/withoutPeriods';
 import { selectLoadFault } from '../selectors/records';
 import { selectHijri, selectTimetable } from '../selectors/times';
 import type { Thunk } from '../types';
@@ -24,17 +25,12 @@ export function exportData(
     const state = getState();
     const timetable = selectTimetable(state);
     const now = clock.now();
-    const rows = exportRows(
-      withPeriods ? data : { ...data, periods: [] },
-      timetable,
-      selectHijri(state),
-      now,
-    );
+    const rows = exportRows(data, timetable, selectHijri(state), now);
     const { mimeType, write } = WRITERS[kind];
     await sharing.shareFile({
       name: `ibkar-${dateInZone(now, timetable.tz)}.${kind}`,
       mimeType,
-      text: write(rows, now),
+      text: write(withPeriods ? rows : withoutPeriods(rows), now),
     });
     return selectLoadFault(state) ? 'partial' : 'whole';
   };

@@ -1,12 +1,18 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { METHODS, type Method } from '../../common/constants/calculation';
-import { CALCULATION, HIJRI, PLACE } from '../../common/records/catalogue';
+import {
+  ANSWERS,
+  CALCULATION,
+  HIJRI,
+  PLACE,
+} from '../../common/records/catalogue';
 import type { Place } from '../../common/records/settings';
 import type { HijriCalendar } from '../../common/types/hijri';
 import type { Calculation, Timetable } from '../../common/types/timetable';
 import { buildHijriCalendar } from '../../core/rules/hijri';
 import { buildTimetable } from '../../core/rules/timetable/buildTimetable';
 import { defaultCalculation } from '../../core/rules/timetable/countryDefaults';
+import { offerAfterMove, type MoveOffer } from '../../core/rules/travel';
 import type { RootState } from '../types';
 import { selectRecord } from './records';
 
@@ -45,6 +51,17 @@ export const selectTimetable: (state: RootState) => Timetable = createSelector(
   [selectPlace, selectCalculation],
   buildTimetable,
 );
+
+export const selectMoveOffer: (state: RootState) => MoveOffer | null =
+  createSelector(
+    [
+      (state: RootState) => selectRecord(state, ANSWERS).movedFrom,
+      selectPlace,
+      selectCalculation,
+    ],
+    (from, place, calculation) =>
+      from === null ? null : offerAfterMove(from, place, calculation),
+  );
 
 export const selectHijri: (state: RootState) => HijriCalendar = createSelector(
   [(state: RootState) => selectRecord(state, HIJRI)],

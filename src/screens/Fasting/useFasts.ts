@@ -3,6 +3,7 @@ import { FASTS, PERIODS } from '../../../libs/common/records/catalogue';
 import { bothLoaded, type Loaded } from '../../../libs/core/hooks/useLoaded';
 import { fastsInPeriods } from '../../../libs/core/rules/excused';
 import {
+  typedByCalendar,
   withExcusedFasts,
   type ShownFasts,
 } from '../../../libs/core/rules/makeUpBalance';
@@ -29,8 +30,12 @@ export function useFasts(): Loaded<ShownFasts> {
     [timetable, hijri, periods.value, lastFajr],
   );
   const value = useMemo(
-    () => withExcusedFasts(Object.assign({}, ...(years.value ?? [])), excused),
-    [years.value, excused],
+    () =>
+      withExcusedFasts(
+        typedByCalendar(Object.assign({}, ...(years.value ?? [])), hijri),
+        excused,
+      ),
+    [years.value, hijri, excused],
   );
   const all = bothLoaded(bothLoaded(ids, years), periods);
   return all.status === 'ready' ? { ...all, value } : all;

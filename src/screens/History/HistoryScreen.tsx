@@ -44,7 +44,7 @@ export function HistoryScreen(): ReactNode {
         )}
         onEndReached={months.value?.showMore}
       >
-        {dates.length === 0 && (
+        {!months.value?.items.length && (
           <Await loaded={months}>
             {() => (
               <EmptyState

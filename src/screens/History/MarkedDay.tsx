@@ -22,8 +22,8 @@ export function MarkedDay({
   const standingOf = useDayMarks(date);
   // Only what was marked is spoken: nothing is named as missing.
   const spoken = TRACKED_PRAYERS.flatMap(prayer => {
-    const { word } = STANDINGS[standingOf(prayer)];
-    return word ? [`${t(`prayers.${prayer}`)}: ${t(word)}`] : [];
+    const { status } = STANDINGS[standingOf(prayer)];
+    return status ? [`${t(`prayers.${prayer}`)}: ${t(`marks.${status}`)}`] : [];
   });
 
   return (
@@ -37,7 +37,7 @@ export function MarkedDay({
           <Copy variant="label" style={layout.shrink}>
             {format.fullDate(date)}
           </Copy>
-          {standingOf('tahajjud') === 'prayed' && (
+          {STANDINGS[standingOf('tahajjud')].status === 'prayed' && (
             <View style={layout.tightRow}>
               <Icon name={PRAYER_ICONS.tahajjud} size={16} />
               <Copy variant="micro" tone="accent">

@@ -4,6 +4,7 @@ import { PERIODS } from '../../../libs/common/records/catalogue';
 import type { PeriodRange } from '../../../libs/common/records/journal';
 import {
   dateOfMoment,
+  minuteOfMoment,
   momentInZone,
 } from '../../../libs/common/time/wallMoments';
 import {
@@ -32,7 +33,7 @@ function Ranges({ ranges }: { ranges: PeriodRange[] }): ReactNode {
   const dispatch = useAppDispatch();
   const { tz } = useAppSelector(selectPlace);
   const now = useNow(instant => momentInZone(instant, tz));
-  const [editing, setEditing] = useState<PeriodDraft>();
+  const [editing, setEditing] = useState<PeriodDraft | 'new'>();
   const open = openPeriod(ranges);
 
   function toggle(): void {
@@ -40,9 +41,11 @@ function Ranges({ ranges }: { ranges: PeriodRange[] }): ReactNode {
       dispatch(savePeriod({ start: now, end: null }));
     } else if (open.start < now) {
       dispatch(savePeriod({ ...open, end: now }));
-    } else {
+    } else if (open.start === now) {
       // On and off within a minute was a slip of the thumb.
       dispatch(deletePeriod(open.id));
+    } else {
+      setEditing({ ...open, end: now });
     }
   }
 
@@ -52,7 +55,16 @@ function Ranges({ ranges }: { ranges: PeriodRange[] }): ReactNode {
       ? t('dates.dateRange', { from, to: format.date(dateOfMoment(range.end)) })
       : t('private.since', { from });
     return (
-      <ListRow key={range.id} title={title} onPress={() => setEditing(range)} />
+      <ListRow
+        key={range.id}
+        title={title}
+        caption={format.line(
+          ...[range.start, range.end].map(
+            moment => moment && format.clockAtMinute(minuteOfMoment(moment)),
+          ),
+        )}
+        onPress={() => setEditing(range)}
+      />
     );
   }
 
@@ -76,11 +88,11 @@ function Ranges({ ranges }: { ranges: PeriodRange[] }): ReactNode {
         kind="tonal"
         icon="plus"
         label={t('private.addPast')}
-        onPress={() => setEditing({ start: now, end: now })}
+        onPress={() => setEditing('new')}
       />
       {editing && (
         <RangeSheet
-          range={editing}
+          range={editing === 'new' ? undefined : editing}
           now={now}
           onClose={() => setEditing(undefined)}
         />

@@ -2,8 +2,11 @@ import { useState, type ReactNode } from 'react';
 import {
   dateOfMoment,
   minuteOfMoment,
+  momentInZone,
+  wallMoment,
 } from '../../../libs/common/time/wallMoments';
-import type { WallMoment } from '../../../libs/common/types/time';
+import { instantInZone } from '../../../libs/common/time/zones';
+import type { DateKey, WallMoment } from '../../../libs/common/types/time';
 import {
   Button,
   Deletable,
@@ -19,13 +22,19 @@ import {
 } from '../../../libs/core/rules/periods';
 import { useWording } from '../../../libs/localization/WordingScope';
 import { deletePeriod, savePeriod } from '../../../libs/redux/actions/journal';
-import { useAppDispatch } from '../../../libs/redux/hooks/useStore';
-import { MomentPicker } from './MomentPicker';
+import {
+  useAppDispatch,
+  useAppSelector,
+} from '../../../libs/redux/hooks/useStore';
+import { useCurrentDay } from '../../../libs/redux/hooks/useTimes';
+import { selectTimetable } from '../../../libs/redux/selectors/times';
+import { LAST_MINUTE, MomentPicker } from './MomentPicker';
 
 type End = 'start' | 'end';
 
 interface Props {
-  range: PeriodDraft;
+  /** Absent for a new one. */
+  range?: PeriodDraft;
   now: WallMoment;
   onClose(): void;
 }
@@ -33,10 +42,28 @@ interface Props {
 export function RangeSheet({ range, now, onClose }: Props): ReactNode {
   const { t, format } = useWording();
   const dispatch = useAppDispatch();
-  const [draft, setDraft] = useState(range);
+  const timetable = useAppSelector(selectTimetable);
+  const currentDay = useCurrentDay();
+  const [openedAt] = useState(now);
+  // Dates without a time mean whole days.
+  const usualOn: Record<End, (date: DateKey) => WallMoment> = {
+    start: date =>
+      momentInZone(
+        Math.max(
+          timetable.on(date).fajr.at,
+          instantInZone(date, 0, timetable.tz),
+        ),
+        timetable.tz,
+      ),
+    end: date =>
+      date < dateOfMoment(openedAt) ? wallMoment(date, LAST_MINUTE) : openedAt,
+  };
+  const [draft, setDraft] = useState<PeriodDraft>(
+    range ?? { start: usualOn.start(currentDay), end: openedAt },
+  );
   const [picking, setPicking] = useState<End>();
   const fault = periodFault(draft, now);
-  const { id } = range;
+  const { id } = draft;
 
   if (picking) {
     const back = (): void => setPicking(undefined);
@@ -45,6 +72,7 @@ export function RangeSheet({ range, now, onClose }: Props): ReactNode {
         <MomentPicker
           moment={draft[picking] ?? now}
           now={now}
+          usualOn={usualOn[picking]}
           onChange={moment => setDraft({ ...draft, [picking]: moment })}
         />
         <Button label={t('actions.done')} onPress={back} />
@@ -78,7 +106,10 @@ export function RangeSheet({ range, now, onClose }: Props): ReactNode {
             title={t('private.ongoing')}
             value={draft.end === null}
             onChange={ongoing =>
-              setDraft({ ...draft, end: ongoing ? null : range.end ?? now })
+              setDraft({
+                ...draft,
+                end: ongoing ? null : range?.end ?? openedAt,
+              })
             }
           />
         </RowGroup>

@@ -28,8 +28,8 @@ export function CheckCircle({
   const { t } = useTranslation();
   const { phone } = useServices();
   const dispatch = useAppDispatch();
-  const prayed = standing === 'prayed';
-  const { icon, tone } = STANDINGS[standing];
+  const { icon, tone, status } = STANDINGS[standing];
+  const prayed = status === 'prayed';
 
   function toggle(): void {
     phone.haptic('tick');
@@ -41,7 +41,7 @@ export function CheckCircle({
       role="checkbox"
       aria-checked={prayed}
       aria-label={t('marks.prayedLabel', { prayer: t(`prayers.${prayer}`) })}
-      disabled={standing === 'inPeriod'}
+      disabled={standing === 'inPeriod' || standing === 'prayedInPeriod'}
       onPress={toggle}
       onLongPress={onLongPress}
       style={layout.centre}

@@ -23,6 +23,12 @@ export function PrayerBoard(): ReactNode {
 
   const beforeFajr = currentDay < today;
   const date = beforeFajr ? today : currentDay;
+  const lastNight = NIGHT.filter(
+    name =>
+      beforeFajr &&
+      dateInZone(prayerSpan(timetable, currentDay, name).end, timetable.tz) ===
+        today,
+  );
   const times = timetable.on(date);
   const ishaRule = times.isha.basis.rule;
   const footnotes = [
@@ -39,24 +45,19 @@ export function PrayerBoard(): ReactNode {
         <Section
           heading={t('today.nightOf', { date: format.dayOfYear(currentDay) })}
         >
-          <PrayerTiles
-            date={currentDay}
-            names={NIGHT.filter(
-              name =>
-                dateInZone(
-                  prayerSpan(timetable, currentDay, name).end,
-                  timetable.tz,
-                ) === today,
-            )}
-            onOpen={setOpened}
-          />
+          <PrayerTiles date={currentDay} names={lastNight} onOpen={setOpened} />
         </Section>
       )}
       <Section
         heading={beforeFajr ? format.dayOfYear(date) : undefined}
         footnote={footnotes.filter(Boolean).join('\n') || undefined}
       >
-        <PrayerTiles date={date} names={WHOLE_DAY} onOpen={setOpened} />
+        <PrayerTiles
+          date={date}
+          names={WHOLE_DAY}
+          unmarkable={lastNight}
+          onOpen={setOpened}
+        />
       </Section>
       {opened && (
         <PrayerSheet {...opened} onClose={() => setOpened(undefined)} />

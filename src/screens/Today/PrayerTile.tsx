@@ -11,15 +11,18 @@ import type { PrayerStanding } from '../../../libs/core/rules/excused';
 import { useWording } from '../../../libs/localization/WordingScope';
 import { useAppSelector } from '../../../libs/redux/hooks/useStore';
 import { selectTimetable } from '../../../libs/redux/selectors/times';
-import { layout } from '../../../libs/styles/metrics';
-import { isExcused } from '../../sections/marks/standings';
+import { layout, MIN_TARGET } from '../../../libs/styles/metrics';
+import { STANDINGS } from '../../sections/marks/standings';
 import { CheckCircle } from './CheckCircle';
 import { tileTime, type Tile } from './tileTime';
 
 interface Props {
   tile: Tile;
   current: boolean;
-  standing: PrayerStanding;
+  /** Absent for a time that takes no mark. */
+  standing?: PrayerStanding;
+  /** With the page's whole width, the name and the time share a line. */
+  wide: boolean;
   onOpen(): void;
 }
 
@@ -27,6 +30,7 @@ export function PrayerTile({
   tile,
   current,
   standing,
+  wide,
   onOpen,
 }: Props): ReactNode {
   const wording = useWording();
@@ -36,7 +40,8 @@ export function PrayerTile({
   const title = t(`prayers.${name}`);
   const time = tileTime(tile, timetable, wording);
   const estimated = name !== 'tahajjud' && timetable.on(date)[name].estimated;
-  const excused = isExcused(standing) && t('marks.excused');
+  const excused =
+    standing && STANDINGS[standing].status === 'excused' && t('marks.excused');
   const spoken = [
     title,
     time,
@@ -53,19 +58,21 @@ export function PrayerTile({
       <Tap
         aria-label={spoken.filter(Boolean).join(', ')}
         onPress={onOpen}
-        style={styles.time}
+        style={[styles.time, !standing && styles.unmarkable]}
       >
         <IconBadge
           icon={PRAYER_ICONS[name]}
           hue={current ? 'onHero' : 'accent'}
         />
         <View style={layout.fill}>
-          <Copy variant="small" tone={faint}>
-            {estimated ? `${title} *` : title}
-          </Copy>
-          <Copy variant="strong" tone={strong}>
-            {time}
-          </Copy>
+          <View style={wide && layout.spread}>
+            <Copy variant={wide ? 'label' : 'small'} tone={faint}>
+              {estimated ? `${title} *` : title}
+            </Copy>
+            <Copy variant="strong" tone={strong} style={layout.shrink}>
+              {time}
+            </Copy>
+          </View>
           {excused && (
             <Copy variant="caption" tone={faint}>
               {excused}
@@ -73,7 +80,7 @@ export function PrayerTile({
           )}
         </View>
       </Tap>
-      {name !== 'sunrise' && (
+      {standing && name !== 'sunrise' && (
         <CheckCircle
           date={date}
           prayer={name}
@@ -97,4 +104,5 @@ const styles = StyleSheet.create({
     paddingStart: 11,
     paddingVertical: 6,
   },
+  unmarkable: { paddingEnd: MIN_TARGET },
 });

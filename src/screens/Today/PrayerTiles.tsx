@@ -16,15 +16,25 @@ const WIDTH_FOR_TWO_COLUMNS = 340;
 interface Props {
   date: DateKey;
   names: TileName[];
+  /** Those whose circle is left out. */
+  unmarkable?: TileName[];
   onOpen(tile: Tile): void;
 }
 
-export function PrayerTiles({ date, names, onOpen }: Props): ReactNode {
+export function PrayerTiles({
+  date,
+  names,
+  unmarkable = [],
+  onOpen,
+}: Props): ReactNode {
   const timetable = useAppSelector(selectTimetable);
   const standingOf = useDayMarks(date);
   const now = useMinute();
   const [width, onLayout] = useWidth();
   const paired = width >= WIDTH_FOR_TWO_COLUMNS * useLook().textScale;
+
+  const isWide = (name: TileName): boolean =>
+    !paired || name === 'tahajjud' || names.length < 3;
 
   function isRunning(name: TileName): boolean {
     const span = name !== 'sunrise' && prayerSpan(timetable, date, name);
@@ -36,14 +46,16 @@ export function PrayerTiles({ date, names, onOpen }: Props): ReactNode {
   return (
     <View onLayout={onLayout} style={styles.grid}>
       {names.map(name => (
-        <View
-          key={name}
-          style={paired && name !== 'tahajjud' ? styles.half : styles.whole}
-        >
+        <View key={name} style={isWide(name) ? styles.whole : styles.half}>
           <PrayerTile
             tile={{ date, name }}
             current={name === current}
-            standing={name === 'sunrise' ? 'unmarked' : standingOf(name)}
+            standing={
+              name === 'sunrise' || unmarkable.includes(name)
+                ? undefined
+                : standingOf(name)
+            }
+            wide={isWide(name)}
             onOpen={() => onOpen({ date, name })}
           />
         </View>

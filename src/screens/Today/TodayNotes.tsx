@@ -16,9 +16,11 @@ import { selectAlertTroubles } from '../../../libs/redux/selectors/alerts';
 import {
   selectCalculation,
   selectMethodUnknown,
+  selectMoveOffer,
   selectPlace,
 } from '../../../libs/redux/selectors/times';
 import { AlertTrouble } from '../../sections/AlertTrouble';
+import { MoveOfferCard } from '../../sections/place/MoveOfferCard';
 
 function TravelQuestion(): ReactNode {
   const { t, format } = useWording();
@@ -89,9 +91,11 @@ function AlertNote(): ReactNode {
 }
 
 export function TodayNotes(): ReactNode {
+  const offer = useAppSelector(selectMoveOffer);
   return (
     <>
       <TravelQuestion />
+      {offer && <MoveOfferCard offer={offer} />}
       <UnknownMethodNote />
       <AlertNote />
     </>

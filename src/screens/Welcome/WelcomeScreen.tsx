@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { adhanForAll } from '../../../libs/common/records/catalogue';
 import type { Place } from '../../../libs/common/records/settings';
 import type { Calculation } from '../../../libs/common/types/timetable';
 import { Button, RowGroup } from '../../../libs/components';
@@ -48,9 +47,7 @@ export function WelcomeScreen(): ReactNode {
     return (
       <AdhanStep
         onBack={() => setStep('times')}
-        onFinish={mode =>
-          dispatch(finishOnboarding(place, calculation, adhanForAll(mode)))
-        }
+        onFinish={mode => dispatch(finishOnboarding(place, calculation, mode))}
       />
     );
   }

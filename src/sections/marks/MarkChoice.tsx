@@ -6,6 +6,7 @@ import type { DateKey } from '../../../libs/common/types/time';
 import { Button, ChoicePills } from '../../../libs/components';
 import { markPrayer } from '../../../libs/redux/actions/journal';
 import { useAppDispatch } from '../../../libs/redux/hooks/useStore';
+import { STANDINGS } from './standings';
 import { useDayMarks } from './useDayMarks';
 
 const CHOICES = ['prayed', 'excused', 'clear'] as const;
@@ -47,7 +48,7 @@ export function MarkChoice({
       label={t(`prayers.${prayer}`)}
       options={CHOICES}
       nameOf={choice => t(`marks.${choice}`)}
-      selected={standing === 'unmarked' ? undefined : standing}
+      selected={STANDINGS[standing].status}
       onSelect={choice => {
         dispatch(markPrayer(date, prayer, choice === 'clear' ? null : choice));
         onChosen?.();

@@ -1,18 +1,19 @@
-import type { PrayerStanding } from '../../../libs/core/rules/excused';
-
+const PRAYED = {
+  icon: 'check-circle',
+  tone: 'accent',
+  status: 'prayed',
+} as const;
 const EXCUSED = {
   icon: 'minus-circle-outline',
   tone: 'muted',
-  word: 'marks.excused',
+  status: 'excused',
 } as const;
 
 /** A prayer excused by Private mode looks and sounds like any other excused prayer. */
 export const STANDINGS = {
-  prayed: { icon: 'check-circle', tone: 'accent', word: 'marks.prayed' },
+  prayed: PRAYED,
+  prayedInPeriod: PRAYED,
   excused: EXCUSED,
   inPeriod: EXCUSED,
-  unmarked: { icon: 'circle-outline', tone: 'outline', word: null },
+  unmarked: { icon: 'circle-outline', tone: 'outline', status: undefined },
 } as const;
-
-export const isExcused = (standing: PrayerStanding): boolean =>
-  STANDINGS[standing] === EXCUSED;

@@ -2,20 +2,24 @@ import { TRACKED_PRAYERS } from '../../../common/constants/prayers';
 import type { DayMarks } from '../../../common/records/journal';
 import type { TasbihCounter } from '../../../common/records/remembrance';
 import { momentInZone } from '../../../common/time/wallMoments';
+import { openPeriod } from '../periods';
 import { sameJson } from '../sameJson';
+import { isUsed } from '../tasbih';
 import type { Backup } from './backupJson';
 import { mergePeriods } from './mergePeriods';
 import { mergeSettings } from './mergeSettings';
 import { newer } from './newer';
-import type { UserData } from './userData';
+import type { UserData, UserSettings } from './userData';
 
 /** How many of each a file adds or brings up to date. Prayers are never counted, here or anywhere. */
 export interface Additions {
-  settings: boolean;
+  settings: (keyof UserSettings)[];
   marks: boolean;
   entries: number;
   fasts: number;
   periods: number;
+  /** Whether one of those is still open, which turns Private mode on. */
+  opensPeriod: boolean;
   counters: number;
 }
 
@@ -46,8 +50,11 @@ function mergeDay(kept: DayMarks | undefined, other: DayMarks): DayMarks {
   }, kept);
 }
 
+/** A tasbih that was never used has nothing to keep. */
 const byId = (counters: TasbihCounter[]): Table<TasbihCounter> =>
-  Object.fromEntries(counters.map(counter => [`#${counter.id}`, counter]));
+  counters.some(isUsed)
+    ? Object.fromEntries(counters.map(counter => [`#${counter.id}`, counter]))
+    : {};
 
 export function mergeBackup(
   mine: UserData,
@@ -67,6 +74,8 @@ export function mergeBackup(
     theirs.periods,
     momentInZone(exportedAt, theirs.settings.place?.tz ?? 'UTC'),
   );
+  const addedPeriods = periods.filter(range => !mine.periods.includes(range));
+
   return {
     merged: {
       settings,
@@ -74,14 +83,18 @@ export function mergeBackup(
       entries: entries.table,
       fasts: fasts.table,
       periods,
-      counters: Object.values(counters.table),
+      counters:
+        counters.changed > 0 ? Object.values(counters.table) : mine.counters,
     },
     additions: {
-      settings: !sameJson(settings, mine.settings),
+      settings: (Object.keys(settings) as (keyof UserSettings)[]).filter(
+        name => !sameJson(settings[name], mine.settings[name]),
+      ),
       marks: marks.changed > 0,
       entries: entries.changed,
       fasts: fasts.changed,
-      periods: periods.filter(range => !mine.periods.includes(range)).length,
+      periods: addedPeriods.length,
+      opensPeriod: !!openPeriod(addedPeriods),
       counters: counters.changed,
     },
   };

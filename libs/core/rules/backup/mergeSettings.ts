@@ -1,4 +1,8 @@
 import { SETTINGS } from '../../../common/records/catalogue';
+import type {
+  Place,
+  StoredCalculation,
+} from '../../../common/records/settings';
 import { sameJson } from '../sameJson';
 import { defaultCalculation } from '../timetable/countryDefaults';
 import type { UserSettings } from './userData';
@@ -20,6 +24,17 @@ function fieldByField<Value extends object>(
   return merged;
 }
 
+/** A method and offsets that were chosen in another country are not taken. */
+function mergeCalculation(
+  mine: UserSettings,
+  theirs: UserSettings,
+  { country }: Place,
+): StoredCalculation {
+  const usual = defaultCalculation(country);
+  const offered = theirs.place?.country === country && theirs.calculation;
+  return fieldByField(mine.calculation ?? usual, offered || usual, usual);
+}
+
 export function mergeSettings(
   mine: UserSettings,
   theirs: UserSettings,
@@ -27,16 +42,13 @@ export function mergeSettings(
   const { preferences, adhan, hijri, fasting, names } = SETTINGS;
   const place = mine.place ?? theirs.place;
   return {
-    preferences: fieldByField(
-      mine.preferences,
-      theirs.preferences,
-      preferences.empty,
-    ),
+    preferences: {
+      ...fieldByField(mine.preferences, theirs.preferences, preferences.empty),
+      // A phone that is in use keeps its own answer, since a no looks like the default.
+      crashReports: (mine.place ? mine : theirs).preferences.crashReports,
+    },
     place,
-    calculation:
-      mine.calculation ??
-      theirs.calculation ??
-      (place && defaultCalculation(place.country)),
+    calculation: place && mergeCalculation(mine, theirs, place),
     adhan: chosen(mine.adhan, theirs.adhan, adhan.empty),
     hijri: chosen(mine.hijri, theirs.hijri, hijri.empty),
     fasting: {

@@ -15,6 +15,7 @@ const SOUND_ALIKE: [RegExp, string][] = [
   [/s?ch/g, 'sh'],
   [/dh|zh/g, 'z'],
   [/th/g, 's'],
+  [/gh/g, 'g'],
   [/q/g, 'k'],
   [/v/g, 'w'],
   [/[ey]/g, 'i'],
@@ -25,7 +26,7 @@ const SOUND_ALIKE: [RegExp, string][] = [
 const soundOf = (folded: string): string =>
   SOUND_ALIKE.reduce((text, [from, to]) => text.replace(from, to), folded);
 
-const consonantsOf = (sound: string): string => sound.replace(/[aiu]/g, '');
+const consonantsOf = (sound: string): string => sound.replace(/[aiuا]/g, '');
 
 /** "Ar-", "al ", "ال" and the "Ya" of calling. */
 const OPENING = /^((ya|[ae](l|r|s|sh|ch|sch|t|d|z|n|dh)|يا) |ال)/;
@@ -80,8 +81,10 @@ export function buildNameSearch<Name extends Searchable>(
         sounds(
           (sound, wanted) =>
             consonantsOf(wanted).length > 3 &&
-            consonantsOf(sound) === consonantsOf(wanted),
+            consonantsOf(sound).startsWith(consonantsOf(wanted)),
         ),
+        // Another ending, as "mercy" for "Merciful".
+        typed.length > 4 && row.meaning.includes(` ${typed.slice(0, -1)}`),
       ].indexOf(true);
       return found < 0 ? NO_MATCH : found;
     }

@@ -27,9 +27,12 @@ const readPoint = (text: string, at: number): GeoPoint => ({
 
 export function readSite(text: string, at: number, areas: string[]): Site {
   const { lat, lon } = readPoint(text, at);
-  const [country, region, tz] = readTexts(
-    areas[readNumber(text, at + RECORD.area, WIDTH.area)],
-  );
+  // By index: an interpreter takes an array pattern through a slow iterator.
+  const {
+    0: country,
+    1: region,
+    2: tz,
+  } = readTexts(areas[readNumber(text, at + RECORD.area, WIDTH.area)]);
   const ground = readNumber(text, at + RECORD.ground, WIDTH.ground);
   return {
     lat,
@@ -58,7 +61,11 @@ export const isDistrict = (towns: TownTable, row: number): boolean =>
   isFlagged(nameFieldAt(towns, row));
 
 export function townAt(towns: TownTable, row: number): Town {
-  const [name, arabicName, urduName] = readTexts(
+  const {
+    0: name,
+    1: arabicName,
+    2: urduName,
+  } = readTexts(
     towns.names.slice(
       row === 0 ? 0 : withoutFlag(nameFieldAt(towns, row - 1)),
       withoutFlag(nameFieldAt(towns, row)),

@@ -4,23 +4,26 @@ import { View } from 'react-native';
 import { Button, RowGroup, SwitchRow } from '../../../libs/components';
 import { defaultCalculation } from '../../../libs/core/rules/timetable/countryDefaults';
 import type { MoveOffer } from '../../../libs/core/rules/travel';
-import { changeCalculation } from '../../../libs/redux/actions/place';
+import {
+  changeCalculation,
+  closeMoveOffer,
+} from '../../../libs/redux/actions/place';
 import { useAppDispatch } from '../../../libs/redux/hooks/useStore';
 import { layout } from '../../../libs/styles/metrics';
 
 interface Props {
   offer: MoveOffer;
-  onAnswered(): void;
 }
 
 export function MoveOfferCard({
   offer: { method, adjusted },
-  onAnswered,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const [takeMethod, setTakeMethod] = useState(true);
   const [clearAdjustments, setClearAdjustments] = useState(true);
+
+  const close = () => dispatch(closeMoveOffer());
 
   function apply(): void {
     const { offsets, elevationM } = defaultCalculation(undefined);
@@ -30,7 +33,7 @@ export function MoveOfferCard({
         ...(clearAdjustments && { offsets, elevationM }),
       }),
     );
-    onAnswered();
+    close();
   }
 
   return (
@@ -58,7 +61,7 @@ export function MoveOfferCard({
           grow
           kind="tonal"
           label={t('place.moved.keep')}
-          onPress={onAnswered}
+          onPress={close}
         />
         <Button grow label={t('place.moved.apply')} onPress={apply} />
       </View>
