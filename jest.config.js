@@ -1,10 +1,12 @@
 const UNCOMPILED_PACKAGES = [
   '(jest-)?react-native.*',
-  '@notifee', '@react-native.*',
+  '@notifee',
+  '@react-native.*',
   '@react-navigation',
   '@reduxjs',
   'immer',
-  'react-error-boundary', 'react-redux',
+  'react-error-boundary',
+  'react-redux',
 ];
 
 module.exports = {
@@ -12,7 +14,7 @@ module.exports = {
   roots: ['<rootDir>/test'],
   testMatch: ['**/*.test.ts?(x)'],
   testTimeout: 120000,
-transformIgnorePatterns: [
+  transformIgnorePatterns: [
     `node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`,
     '<rootDir>/assets/data/',
   ],

@@ -18,6 +18,10 @@ export default defineConfig(({ mode }) => {
     optimizeDeps: {
       rolldownOptions: { resolve: { extensions }, transform: { define } },
     },
-    build: { outDir: '../build/preview', emptyOutDir: true, chunkSizeWarningLimit: 5000 },
+    build: {
+      outDir: '../build/preview',
+      emptyOutDir: true,
+      chunkSizeWarningLimit: 5000,
+    },
   };
 });

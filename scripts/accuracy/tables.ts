@@ -36,7 +36,6 @@ const Table = v.object({
 
 const TableFile = v.pipe(v.string(), v.parseJson(), Table);
 
-export type PrintedPlace = v.InferOutput<typeof Place>;
 export type PrintedTable = v.InferOutput<typeof Table>;
 
 export function readTables(folder: string): PrintedTable[] {

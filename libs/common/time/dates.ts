@@ -16,10 +16,6 @@ export function dateParts(date: DateKey): CalendarDate {
   };
 }
 
-export function dateKey({ year, month, day }: CalendarDate): DateKey {
-  return `${year}-${twoDigits(month)}-${twoDigits(day)}`;
-}
-
 /** Days since 1970-01-01. */
 export function dayNumber(date: DateKey): number {
   const { year, month, day } = dateParts(date);

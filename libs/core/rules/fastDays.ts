@@ -7,8 +7,8 @@ import type { Fast } from '../../common/records/fasts';
 import { weekdayOf } from '../../common/time/dates';
 import type { HijriCalendar } from '../../common/types/hijri';
 import type { CalendarDate, DateKey } from '../../common/types/time';
-import { RAMADAN } from './hijri';
-import { DHU_AL_HIJJAH, MUHARRAM, occasionOn, SHAWWAL } from './occasions';
+import { RAMADAN, SHAWWAL } from './hijri';
+import { DHU_AL_HIJJAH, MUHARRAM, occasionOn } from './occasions';
 
 const MONDAY = 1;
 const THURSDAY = 4;

@@ -5,7 +5,7 @@ import { dateOfDayNumber, dayNumber } from '../../common/time/dates';
 import { monthIndex, nearestMonthIndex, tableStart } from './ummAlQura';
 
 export const RAMADAN = 9;
-const SHAWWAL = 10;
+export const SHAWWAL = 10;
 
 type HijriMonth = Pick<CalendarDate, 'year' | 'month'>;
 

@@ -1,10 +1,10 @@
 import { addDays, daysBetween } from '../../common/time/dates';
 import type { HijriCalendar } from '../../common/types/hijri';
 import type { CalendarDate, DateKey } from '../../common/types/time';
-import { RAMADAN } from './hijri';
+import { RAMADAN, SHAWWAL } from './hijri';
 
 export const MUHARRAM = 1;
-export const SHAWWAL = 10;
+
 export const DHU_AL_HIJJAH = 12;
 
 const OCCASIONS = [

@@ -65,7 +65,7 @@ export const writeTexts = (texts: (string | undefined)[]): string =>
       Buffer.from(text).toString('hex').replace(/../g, '%$&'),
     );
 
-export const areaOf = ({ country, region, tz }: Site): string =>
+const areaOf = ({ country, region, tz }: Site): string =>
   writeTexts([country, region, tz]);
 
 /** Sorted, so that a country's or a region's areas are a run of numbers. */
