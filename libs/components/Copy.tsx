@@ -57,6 +57,7 @@ export function Copy({
     <Text
       // `typeStyle` has applied the phone's text size, as far as this variant has room for.
       allowFontScaling={false}
+      android_hyphenationFrequency={textScale > 1 ? 'normal' : 'none'}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...rest}
       style={[base, style]}

@@ -16,7 +16,7 @@ const ROLES = {
   display: { size: 34, weight: '700', leading: 1.2, maxScale: 1.3 },
   title: { size: 28, weight: '700', leading: 1.25, maxScale: 1.3 },
   headline: { size: 20, weight: '700', maxScale: 1.6 },
-  heading: { size: 17, weight: '700' },
+  heading: { size: 17, weight: '700', maxScale: 1.8 },
   reading: { size: 16, weight: '400', leading: 1.55 },
   strong: { size: 15, weight: '700' },
   label: { size: 15, weight: '600' },
@@ -25,7 +25,7 @@ const ROLES = {
   caption: { size: 13, weight: '400' },
   fixed: { size: 14, weight: '600', maxScale: 1.2 },
   micro: { size: 11, weight: '500', maxScale: 1.2 },
-  cell: { size: 13, weight: '500', maxScale: 1 },
+  cell: { size: 12, weight: '500', maxScale: 1 },
   columnHead: { size: 10, weight: '500', maxScale: 1 },
   recited: { size: 21, weight: '400', maxScale: 1.6 },
 } satisfies Record<string, TypeRole>;

@@ -8,6 +8,8 @@ import { tour } from './tour';
 function layoutFaults() {
   const root =
     document.querySelector('[aria-modal]') ?? document.getElementById('app');
+  // A published translation is shown unchanged, and at 200% these are wider than a line.
+  const UNHYPHENATED = ['Knotenanbläserinnen', 'Davonschleichers'];
   const faults = [];
 
   for (const target of root.querySelectorAll(
@@ -38,7 +40,10 @@ function layoutFaults() {
         boxes.some(({ left, right }) => left < 0 || right > window.innerWidth)
       ) {
         faults.push(`off the screen: ${word}`);
-      } else if (boxes.some(({ top }) => Math.abs(top - boxes[0].top) > 8)) {
+      } else if (
+        !UNHYPHENATED.includes(word) &&
+        boxes.some(({ top }) => Math.abs(top - boxes[0].top) > 8)
+      ) {
         faults.push(`broken: ${word}`);
       }
     }
