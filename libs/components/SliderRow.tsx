@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import type { NumberRange } from '../common/constants/limits';
 import { useWording } from '../localization/WordingScope';
 import { GUTTER, layout, MIN_TARGET } from '../styles/metrics';
@@ -8,6 +8,9 @@ import { usePalette } from '../styles/PaletteScope';
 import { Copy } from './Copy';
 import { Directed } from './Directed';
 import { Stepper } from './Stepper';
+
+/** On a phone `inverted` mirrors the whole slider. In a browser it turns only the touches round. */
+const TRACK_DIRECTION = Platform.OS === 'web' ? undefined : 'ltr';
 
 interface Props {
   label: string;
@@ -32,6 +35,11 @@ export function SliderRow({
   const { accent, outline } = usePalette();
   const [dragged, setDragged] = useState<number | null>(null);
 
+  // The slider takes a value of 0 for none, so it counts notches from 1.
+  const notchOf = (amount: number): number => 1 + (amount - range.min) / step;
+  const amountAt = (notch: number): number =>
+    range.min + (Math.round(notch) - 1) * step;
+
   function commit(wanted: number): void {
     const within = Math.min(range.max, Math.max(range.min, wanted));
     const next = Number(within.toFixed(1));
@@ -54,19 +62,20 @@ export function SliderRow({
         label={label}
         onStep={direction => commit(value + direction * step)}
       >
-        <Directed direction="ltr" aria-hidden>
+        <Directed direction={TRACK_DIRECTION} aria-hidden>
           <Slider
-            value={value}
-            minimumValue={range.min}
-            maximumValue={range.max}
-            step={step}
+            testID="slider"
+            value={notchOf(value)}
+            minimumValue={1}
+            maximumValue={notchOf(range.max)}
+            step={1}
             inverted={rtl}
             tapToSeek
             minimumTrackTintColor={accent}
             maximumTrackTintColor={outline}
             thumbTintColor={accent}
-            onValueChange={setDragged}
-            onSlidingComplete={commit}
+            onValueChange={notch => setDragged(amountAt(notch))}
+            onSlidingComplete={notch => commit(amountAt(notch))}
             style={styles.slider}
           />
         </Directed>

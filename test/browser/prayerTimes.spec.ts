@@ -123,6 +123,30 @@ for (const [city, least, most] of [
   });
 }
 
+for (const [lang, share] of [
+  ['en', 0.8],
+  ['ar', 0.2],
+]) {
+  test(`an offset’s slider starts in the middle and follows the finger, in ${lang}`, async ({
+    app,
+    page,
+  }) => {
+    await app.open('/prayer-settings', { lang });
+    const ishaAt = async () =>
+      (await app.pending()).find(({ id }) => id.endsWith('isha'))?.at;
+    const slider = page.getByTestId('slider').last();
+    const { x, width } = await slider.boundingBox();
+    const thumbShare = async () =>
+      ((await slider.locator('> div').nth(1).boundingBox()).x + 10 - x) / width;
+    expect(await thumbShare()).toBeCloseTo(0.5, 1);
+    await expect.poll(ishaAt).toBeDefined();
+    const before = await ishaAt();
+    await slider.click({ position: { x: width * share, y: 22 } });
+    await expect.poll(ishaAt).toBeGreaterThan(before + 15 * 60000);
+    expect(await thumbShare()).toBeCloseTo(share, 1);
+  });
+}
+
 test('bad coordinates are named and change nothing, and good ones bring their zone', async ({
   app,
 }) => {

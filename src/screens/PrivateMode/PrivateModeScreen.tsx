@@ -59,8 +59,12 @@ function Ranges({ ranges }: { ranges: PeriodRange[] }): ReactNode {
         key={range.id}
         title={title}
         caption={format.line(
-          ...[range.start, range.end].map(
-            moment => moment && format.clockAtMinute(minuteOfMoment(moment)),
+          ...(['start', 'end'] as const).map(
+            end =>
+              range[end] &&
+              `${t(`private.${end}`)} ${format.clockAtMinute(
+                minuteOfMoment(range[end]),
+              )}`,
           ),
         )}
         onPress={() => setEditing(range)}
