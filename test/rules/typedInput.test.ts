@@ -1,3 +1,4 @@
+import { isDateKey } from '../../libs/common/time/dates';
 import { excessOfEdit } from '../../libs/core/rules/textLimit';
 import { readWholeNumber } from '../../libs/core/rules/wholeNumber';
 
@@ -31,6 +32,19 @@ describe('a whole number', () => {
   ])('from %j is %j', (text, reading) => {
     expect(read(text)).toEqual(reading);
   });
+});
+
+it.each([
+  ['2028-02-29', true],
+  ['2027-02-29', false],
+  ['2100-02-29', false],
+  ['2027-04-31', false],
+  ['2027-12-31', true],
+  ['1899-12-31', false],
+  ['2151-01-01', false],
+  ['2027-01-011', false],
+])('%s is a date: %s', (text, valid) => {
+  expect(isDateKey(text)).toBe(valid);
 });
 
 describe('a text’s limit', () => {

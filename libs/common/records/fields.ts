@@ -1,7 +1,6 @@
 import * as v from 'valibot';
 import type { NumberRange } from '../constants/limits';
-import { isDateKey } from '../time/dates';
-import { dateOfMoment } from '../time/wallMoments';
+import { isDateKey, startsWithDate } from '../time/dates';
 import type { WallMoment } from '../types/time';
 
 export const dateField = v.pipe(v.string(), v.check(isDateKey));
@@ -12,9 +11,7 @@ const WALL_MOMENT = /^.{10}T(?:[01]\d|2[0-3]):[0-5]\d$/;
 
 export const momentField = v.custom<WallMoment>(
   text =>
-    typeof text === 'string' &&
-    WALL_MOMENT.test(text) &&
-    isDateKey(dateOfMoment(text)),
+    typeof text === 'string' && WALL_MOMENT.test(text) && startsWithDate(text),
 );
 
 export const countField = v.pipe(v.number(), v.safeInteger(), v.minValue(0));

@@ -2,8 +2,8 @@ import { DAY_MS } from '../constants/durations';
 import type { CalendarDate, DateKey, MonthKey } from '../types/time';
 
 /** From 1900 to 2150, which the Hijri table covers, with each month's own length. */
-const DATE_KEY =
-  /^(?:(?:19|20)\d\d|21[0-4]\d|2150)-(?!02-3|(?:0[469]|11)-31)(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])$/;
+const LEADING_DATE =
+  /^(?:(?:19|20)\d\d|21[0-4]\d|2150)-(?!02-3|(?:0[469]|11)-31)(?:0[1-9]|1[0-2])-(?:0[1-9]|[12]\d|3[01])/;
 
 export const twoDigits = (value: number): string =>
   value < 10 ? `0${value}` : `${value}`;
@@ -26,12 +26,13 @@ export function dateOfDayNumber(days: number): DateKey {
   return new Date(days * DAY_MS).toISOString().slice(0, 10);
 }
 
-export function isDateKey(text: string): boolean {
-  return (
-    DATE_KEY.test(text) &&
-    (!text.endsWith('02-29') || dateOfDayNumber(dayNumber(text)) === text)
-  );
-}
+export const startsWithDate = (text: string): boolean =>
+  LEADING_DATE.test(text) &&
+  (!text.startsWith('02-29', 5) ||
+    text.startsWith(dateOfDayNumber(dayNumber(text))));
+
+export const isDateKey = (text: string): boolean =>
+  text.length === 10 && startsWithDate(text);
 
 export const addDays = (date: DateKey, days: number): DateKey =>
   dateOfDayNumber(dayNumber(date) + days);

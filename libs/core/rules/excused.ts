@@ -14,7 +14,7 @@ import { dateInZone } from '../../common/time/zones';
 import type { HijriCalendar } from '../../common/types/hijri';
 import type { DateKey, Instant, Span } from '../../common/types/time';
 import type { Timetable } from '../../common/types/timetable';
-import { RAMADAN } from './hijri';
+import { RAMADAN, SHAWWAL } from './hijri';
 import { prayerSpan } from './prayerDay';
 
 /** `inPeriod` shows as excused, and is never stored. A prayer marked as prayed stays so. */
@@ -98,12 +98,22 @@ export function fastsInPeriods(
       fajr.at <= now && Math.max(start, fajr.at) < Math.min(end, maghrib.at)
     );
   };
+  function nearRamadan({ start, end }: PeriodRange): boolean {
+    const [from, to] = [start, end ?? today]
+      .map(dateOfMoment)
+      .map(hijri.dateOf);
+    return (
+      from.year !== to.year || (from.month <= SHAWWAL && to.month >= RAMADAN)
+    );
+  }
   return new Set(
-    periods.flatMap(period =>
-      datesOf(period, today).filter(
-        date =>
-          hijri.dateOf(date).month === RAMADAN && overlapsFast(period, date),
+    periods
+      .filter(nearRamadan)
+      .flatMap(period =>
+        datesOf(period, today).filter(
+          date =>
+            hijri.dateOf(date).month === RAMADAN && overlapsFast(period, date),
+        ),
       ),
-    ),
   );
 }
