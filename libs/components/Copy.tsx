@@ -6,7 +6,7 @@ import { useLook } from '../styles/PaletteScope';
 import type { Hue } from '../styles/palettes';
 import { typeStyle, type TypeVariant } from '../styles/typeScale';
 
-export type Tone = Hue | 'text' | 'muted' | 'onHue' | 'onHero';
+export type Tone = Hue | 'text' | 'muted' | 'onHue' | 'onHero' | 'onSun';
 
 type Align = 'start' | 'center' | 'end';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { layout } from '../styles/metrics';
+import { solidOf, washOf, type Hue } from '../styles/palettes';
 import { usePalette } from '../styles/PaletteScope';
-import { washOf, type Hue } from '../styles/palettes';
 import { Icon, type IconName } from './Icon';
 
 interface Props {
@@ -18,19 +18,20 @@ export function IconBadge({
   size = 32,
   solid,
 }: Props): ReactNode {
-  const colour = usePalette()[hue];
+  const palette = usePalette();
+  const { ground, ink } = solidOf(hue);
   const box = {
     width: size,
     height: size,
     borderRadius: size / 3,
-    backgroundColor: solid ? colour : washOf(colour),
+    backgroundColor: solid ? palette[ground] : washOf(palette[hue]),
   };
   return (
     <View style={[layout.centre, box]}>
       <Icon
         name={icon}
         size={Math.round(size * 0.58)}
-        tone={solid ? 'onHue' : hue}
+        tone={solid ? ink : hue}
       />
     </View>
   );

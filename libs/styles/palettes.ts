@@ -28,14 +28,21 @@ export interface Palette extends Record<Hue, string> {
   onHero: string;
   /** White over the hero: its bubbles and buttons. */
   veil: string;
+  /** Gold as a ground, where the gold of text would be brown. */
   sun: string;
+  onSun: string;
   /** The ink of the drawn backgrounds. */
   ornament: string;
   sea: string;
   scrim: string;
 }
 
-const SHARED = { onHero: '#FFFFFF', veil: '#FFFFFF17', sun: '#F4D03F' };
+const SHARED = {
+  onHero: '#FFFFFF',
+  veil: '#FFFFFF17',
+  sun: '#F4D03F',
+  onSun: '#2B2200',
+};
 
 const light: Palette = {
   ...SHARED,
@@ -105,3 +112,11 @@ export const PALETTES: Record<Theme, Palette> = { light, dark, amoled };
 
 /** A hue thinned, as the ground of its own icon. */
 export const washOf = (colour: string): string => `${colour}26`;
+
+/** A hue as a filled ground, and the ink to use on it. */
+export const solidOf = <Role extends Hue | 'onHero'>(
+  hue: Role,
+): { ground: Role | 'sun'; ink: 'onHue' | 'onSun' } =>
+  hue === 'gold'
+    ? { ground: 'sun', ink: 'onSun' }
+    : { ground: hue, ink: 'onHue' };

@@ -1,5 +1,9 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { LANGUAGES } from '../../libs/common/constants/appearance';
+import {
+  LANGUAGES,
+  type Language,
+} from '../../libs/common/constants/appearance';
 import { loadNames } from '../../libs/content/names/names';
 import { loadQuran } from '../../libs/content/quran/verses';
 import { buildNameSearch } from '../../libs/core/rules/names/nameSearch';
@@ -10,10 +14,14 @@ const Question = v.object({
   query: v.optional(v.union([v.string(), v.number()]), ''),
 });
 
+const contentIn = weakMapMemoize((language: Language) =>
+  Promise.all([loadNames(language).then(buildNameSearch), loadQuran(language)]),
+);
+
 export async function inspectNames(input: unknown): Promise<unknown> {
   const { lang, query } = readQuestion(Question, input);
-  const [names, quran] = await Promise.all([loadNames(lang), loadQuran(lang)]);
-  return buildNameSearch(names)(String(query)).map(name => {
+  const [search, quran] = await contentIn(lang);
+  return search(String(query)).map(name => {
     const { number, arabic, meaning, explanation, further } = name;
     const verses = [name, ...further].map(({ surah, ayah }) =>
       quran.verse(surah, ayah),

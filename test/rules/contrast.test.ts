@@ -28,6 +28,7 @@ const PAIRS = [
     [hue, 'card'],
   ]),
   ['muted', 'sea'],
+  ['onSun', 'sun'],
   ['onHero', 'hero'],
   ['onHero', 'hero', 'veil'],
 ];

@@ -8,6 +8,7 @@ import { useWording } from '../../../libs/localization/WordingScope';
 import { useAppSelector } from '../../../libs/redux/hooks/useStore';
 import { selectHijri } from '../../../libs/redux/selectors/times';
 import { layout, RADII } from '../../../libs/styles/metrics';
+import { solidOf } from '../../../libs/styles/palettes';
 import { usePalette } from '../../../libs/styles/PaletteScope';
 import { FAST_LOOKS, STATUS_ICONS } from './fastLooks';
 
@@ -25,7 +26,8 @@ export function FastDay({ date, fast, isToday, onPress }: Props): ReactNode {
   const kept = fast?.status === 'kept';
   const look = fast && FAST_LOOKS[fast.type];
   const season = hijri.month === RAMADAN ? 'goldTint' : 'card';
-  const ground = palette[kept && look ? look.hue : season];
+  const solid = kept && look && solidOf(look.hue);
+  const ground = palette[solid ? solid.ground : season];
   const spoken = [
     isToday && t('dates.today'),
     format.fullDate(date),
@@ -50,13 +52,13 @@ export function FastDay({ date, fast, isToday, onPress }: Props): ReactNode {
           },
         ]}
       >
-        <DayNumber date={date} tone={kept ? 'onHue' : 'text'} />
+        <DayNumber date={date} tone={solid ? solid.ink : 'text'} />
         {fast && look ? (
           <View style={styles.signs}>
             <Icon
               name={kept ? look.shape : `${look.shape}-outline`}
               size={12}
-              tone={kept ? 'onHue' : look.hue}
+              tone={solid ? solid.ink : look.hue}
             />
             {fast.status !== 'kept' && (
               <Icon

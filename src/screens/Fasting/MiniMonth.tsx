@@ -14,7 +14,8 @@ import { FAST_LOOKS, type Shape } from './fastLooks';
 const CELL = 10;
 
 /** Each drawn from the centre of its cell. */
-const OUTLINES: Record<Shape | 'dot', string> = {
+const OUTLINES: Record<Shape | 'cell' | 'dot', string> = {
+  cell: 'm-5-5h10v10h-10z',
   dot: 'm-1.5 0a1.5 1.5 0 1 0 3 0a1.5 1.5 0 1 0-3 0',
   circle: 'm-3.5 0a3.5 3.5 0 1 0 7 0a3.5 3.5 0 1 0-7 0',
   rhombus: 'm0-4l4 4l-4 4l-4-4z',
@@ -47,14 +48,11 @@ export function MiniMonth({
 
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${7 * CELL} ${6 * CELL}`}>
+      <Path d={trace(OUTLINES.cell, inRamadan)} fill={palette.goldTint} />
       <Path
-        d={trace(OUTLINES.dot, date => !fasts[date] && !inRamadan(date))}
+        d={trace(OUTLINES.dot, date => !fasts[date])}
         fill={palette.outline}
         opacity={0.4}
-      />
-      <Path
-        d={trace(OUTLINES.dot, date => !fasts[date] && inRamadan(date))}
-        fill={palette.gold}
       />
       {FAST_TYPES.flatMap(type =>
         [true, false].map(kept => {

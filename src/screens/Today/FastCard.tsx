@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FASTING, FASTS } from '../../../libs/common/records/catalogue';
 import { addDays, yearOf } from '../../../libs/common/time/dates';
-import { Copy, Countdown, Icon, Panel } from '../../../libs/components';
+import { Copy, Countdown, IconBadge, Panel } from '../../../libs/components';
 import { useNow } from '../../../libs/core/hooks/useNow';
 import { hasSuhoorAndIftar } from '../../../libs/core/rules/fastDays';
 import { useWording } from '../../../libs/localization/WordingScope';
@@ -41,7 +41,7 @@ export function FastCard(): ReactNode {
       onPress={() => navigate('Fasting')}
       style={layout.row}
     >
-      <Icon name="moon-waning-crescent" tone="gold" size={38} />
+      <IconBadge solid icon="moon-waning-crescent" hue="gold" size={44} />
       <View style={layout.fill}>
         <Copy variant="strong">
           {t(afterSunset ? 'today.suhoorEnds' : 'today.iftarAt', { time })}
