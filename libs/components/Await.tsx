@@ -26,7 +26,8 @@ export function Await<Value>({
     case 'loading':
       return (
         <ActivityIndicator
-          aria-label={t('states.loading')}
+          accessible
+          accessibilityLabel={t('states.loading')}
           color={accent}
           style={styles.spinner}
         />

@@ -27,6 +27,7 @@ export function ChoicePills<Value extends string | number>({
   return (
     <View
       role="radiogroup"
+      collapsable={false}
       aria-label={label}
       style={[styles.track, { backgroundColor: field }]}
     >

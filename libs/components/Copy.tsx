@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { Platform, Text, type TextProps, type TextStyle } from 'react-native';
 import { scriptOf } from '../localization/direction';
 import { useWording } from '../localization/WordingScope';
-import { useLook } from '../styles/PaletteScope';
 import type { Hue } from '../styles/palettes';
-import { typeStyle, type TypeVariant } from '../styles/typeScale';
+import { useLook } from '../styles/PaletteScope';
+import { overhang, typeStyle, type TypeVariant } from '../styles/typeScale';
 
 export type Tone = Hue | 'text' | 'muted' | 'onHue' | 'onHero' | 'onSun';
 
@@ -30,6 +30,14 @@ function textAlign(align: Align, rtl: boolean): TextStyle['textAlign'] {
   const mirror = rtl && Platform.OS === 'web';
   return (align === 'start') === mirror ? 'right' : 'left';
 }
+
+const LONGEST_LABEL = 24;
+
+/** Android clips at a text's side padding too, so there a label is given its room in spaces. */
+const withRoom = (text: string): string =>
+  Platform.OS === 'android' && text.length <= LONGEST_LABEL
+    ? `\u2002${text}\u00A0\u00A0`
+    : text;
 
 /** All text but the Quran's. */
 export function Copy({
@@ -60,9 +68,9 @@ export function Copy({
       android_hyphenationFrequency={textScale > 1 ? 'normal' : 'none'}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...rest}
-      style={[base, style]}
+      style={[base, script === 'nastaliq' && overhang(base), style]}
     >
-      {children}
+      {script === 'nastaliq' ? withRoom(children) : children}
     </Text>
   );
 }

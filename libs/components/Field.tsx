@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import {
+  Platform,
   StyleSheet,
   TextInput,
   View,
@@ -97,8 +98,10 @@ export function Field({
           keyboardAppearance={palette.dark ? 'dark' : 'light'}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
+          scrollEnabled={!multiline}
+          // A phone grows the input by itself.
           onContentSizeChange={
-            multiline
+            multiline && Platform.OS === 'web'
               ? event => setContentHeight(event.nativeEvent.contentSize.height)
               : undefined
           }

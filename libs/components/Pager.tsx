@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { layout } from '../styles/metrics';
 import { Copy } from './Copy';
 import { IconButton } from './IconButton';
+import { useChangeAnnouncement } from './useAnnouncement';
 
 interface Props {
   title: string;
@@ -21,6 +22,7 @@ export function Pager({
   atEnd,
   onStep,
 }: Props): ReactNode {
+  useChangeAnnouncement(title);
   return (
     <View style={layout.tightRow}>
       <IconButton
@@ -30,7 +32,7 @@ export function Pager({
         label={previousLabel}
         onPress={() => onStep(-1)}
       />
-      <View aria-live="polite" style={layout.fill}>
+      <View style={layout.fill}>
         <Copy variant="heading" align="center" headingLevel={2}>
           {title}
         </Copy>

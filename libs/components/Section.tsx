@@ -16,20 +16,19 @@ export function Section({
   return (
     <View style={[styles.section, !!heading && styles.headed]}>
       {heading && (
-        <Copy
-          variant="small"
-          tone="muted"
-          headingLevel={2}
-          style={styles.aside}
-        >
-          {heading}
-        </Copy>
+        <View style={styles.aside}>
+          <Copy variant="small" tone="muted" headingLevel={2}>
+            {heading}
+          </Copy>
+        </View>
       )}
       {children}
       {footnote && (
-        <Copy variant="caption" tone="muted" style={styles.aside}>
-          {footnote}
-        </Copy>
+        <View style={styles.aside}>
+          <Copy variant="caption" tone="muted">
+            {footnote}
+          </Copy>
+        </View>
       )}
     </View>
   );

@@ -10,13 +10,17 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  initialWindowMetrics,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import {
   CARD_GAP,
   GUTTER,
   layout,
   MAX_CONTENT_WIDTH,
   RADII,
+  sideInset,
 } from '../styles/metrics';
 import { usePalette } from '../styles/PaletteScope';
 import { Copy } from './Copy';
@@ -70,7 +74,13 @@ export function Sheet({
         </Animated.View>
         <KeyboardAvoidingView
           behavior="padding"
-          style={[styles.floor, { paddingTop: insets.top + GUTTER }]}
+          style={[
+            styles.floor,
+            {
+              paddingTop: (initialWindowMetrics?.insets ?? insets).top + GUTTER,
+              paddingHorizontal: sideInset(insets),
+            },
+          ]}
         >
           <Animated.View
             style={[

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 import { usePalette } from '../styles/PaletteScope';
 import { ListRow, type RowTexts } from './ListRow';
 
@@ -20,7 +20,9 @@ export function SwitchRow({ value, onChange, ...texts }: Props): ReactNode {
       onPress={() => onChange(!value)}
       trailing={
         <Switch
-          aria-label={texts.title}
+          // Switch hands `aria-label` to the phone unconverted, where it is ignored.
+          accessibilityLabel={texts.title}
+          style={styles.switch}
           value={value}
           onValueChange={onChange}
           trackColor={{ true: accent, false: outline }}
@@ -30,3 +32,5 @@ export function SwitchRow({ value, onChange, ...texts }: Props): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({ switch: { alignSelf: 'center' } });

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 /** Has a screen reader say this when it appears or changes. iOS has no live regions. */
@@ -8,4 +8,13 @@ export function useAnnouncement(text: string | false): void {
       AccessibilityInfo.announceForAccessibility(text);
     }
   }, [text]);
+}
+
+/** The same, but silent about the text that it starts with. */
+export function useChangeAnnouncement(text: string): void {
+  const [first, setFirst] = useState<string | null>(text);
+  if (first !== null && first !== text) {
+    setFirst(null);
+  }
+  useAnnouncement(first === null && text);
 }

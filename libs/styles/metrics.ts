@@ -9,6 +9,10 @@ export const RADII = { field: 14, card: 20, hero: 28, pill: 26 };
 
 export const CARD_SHADOW = '0px 2px 8px rgba(16, 32, 64, 0.07)';
 
+/** The same on both sides, so that content stays centred in either direction. */
+export const sideInset = (insets: { left: number; right: number }): number =>
+  Math.max(insets.left, insets.right);
+
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },

@@ -76,11 +76,28 @@ export function typeStyle(
   };
 }
 
+/** Phones clip a text to its box, and Nastaliq's strokes reach past it. This widens the box and moves nothing. */
+export function overhang({ fontSize = 0 }: TextStyle): TextStyle {
+  const [above, below, beside] = [0.35, 0.15, 0.5].map(em =>
+    Math.ceil(em * fontSize),
+  );
+  return {
+    paddingTop: above,
+    marginTop: -above,
+    paddingBottom: below,
+    marginBottom: -below,
+    paddingHorizontal: beside,
+    marginHorizontal: -beside,
+  };
+}
+
 export function quranStyle(textScale: number): TypeStyle {
   const fontSize = 24 * Math.min(textScale, ROLES.recited.maxScale);
   return {
     fontFamily: FACES.quran,
     fontSize,
     lineHeight: Math.round(fontSize * 2.5),
+    // For the marks that hang under the last line.
+    paddingBottom: Math.ceil(fontSize * 0.3),
   };
 }

@@ -38,12 +38,20 @@ function themeOf({ dark, page, card, text, accent, hairline }: Palette): Theme {
   };
 }
 
-export function AppNavigator(): ReactNode {
+const ON_TODAY = { routes: [{ name: tabName('Today') }] };
+
+interface Props {
+  /** Whatever link the app was opened by. */
+  startOnToday: boolean;
+}
+
+export function AppNavigator({ startOnToday }: Props): ReactNode {
   const { t, rtl } = useWording();
   const { links } = useServices();
   const palette = usePalette();
   return (
     <NavigationContainer
+      initialState={startOnToday ? ON_TODAY : undefined}
       linking={useMemo(() => buildLinking(links), [links])}
       theme={useMemo(() => themeOf(palette), [palette])}
       direction={rtl ? 'rtl' : 'ltr'}

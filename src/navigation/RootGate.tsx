@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useAppSelector } from '../../libs/redux/hooks/useStore';
 import { useWake } from '../../libs/redux/hooks/useWake';
 import { selectLaunchStage } from '../../libs/redux/selectors/launch';
@@ -11,6 +11,10 @@ import { Dressing } from './Dressing';
 
 export function RootGate(): ReactNode {
   const stage = useAppSelector(selectLaunchStage);
+  const [welcomed, setWelcomed] = useState(false);
+  if (stage === 'welcome' && !welcomed) {
+    setWelcomed(true);
+  }
   useWake();
   return (
     stage !== 'loading' && (
@@ -19,7 +23,7 @@ export function RootGate(): ReactNode {
           <ScreenBoundary>
             {stage === 'unreadable' && <UnreadableScreen />}
             {stage === 'welcome' && <WelcomeScreen />}
-            {stage === 'ready' && <AppNavigator />}
+            {stage === 'ready' && <AppNavigator startOnToday={welcomed} />}
           </ScreenBoundary>
         </WithStorageNotice>
       </Dressing>

@@ -1,12 +1,19 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Copy, Hairline, Icon, Tap } from '../../libs/components';
-import { layout, MAX_CONTENT_WIDTH } from '../../libs/styles/metrics';
+import {
+  layout,
+  MAX_CONTENT_WIDTH,
+  sideInset,
+} from '../../libs/styles/metrics';
 import { usePalette } from '../../libs/styles/PaletteScope';
 import { NextPrayerStrip } from './NextPrayerStrip';
 import { TABS } from './tabs';
+
+/** iOS has no trait for a tab, and would not say that it can be tapped. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabDock({
   state,
@@ -15,6 +22,7 @@ export function TabDock({
 }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const { card } = usePalette();
+  const sides = { paddingHorizontal: sideInset(insets) };
   const onToday = state.index === 0 && !state.routes[0].state?.index;
 
   function open(index: number): void {
@@ -28,16 +36,24 @@ export function TabDock({
 
   return (
     <View>
-      {onToday ? <Hairline /> : <NextPrayerStrip />}
-      <View style={{ backgroundColor: card, paddingBottom: insets.bottom }}>
-        <View role="tablist" style={styles.tabs}>
+      {onToday ? (
+        <Hairline />
+      ) : (
+        <View style={sides}>
+          <NextPrayerStrip />
+        </View>
+      )}
+      <View
+        style={[sides, { backgroundColor: card, paddingBottom: insets.bottom }]}
+      >
+        <View role="tablist" collapsable={false} style={styles.tabs}>
           {TABS.map(({ label, icon, activeIcon }, index) => {
             const active = index === state.index;
             const tone = active ? 'accent' : 'muted';
             return (
               <Tap
                 key={label}
-                role="tab"
+                role={TAB_ROLE}
                 aria-selected={active}
                 onPress={() => open(index)}
                 style={[layout.centre, styles.tab]}

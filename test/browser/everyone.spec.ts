@@ -51,6 +51,18 @@ function layoutFaults() {
   return faults;
 }
 
+test('the theme follows the phone while the app is open', async ({
+  app,
+  page,
+}) => {
+  await app.open('/more');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(app.role('heading', 'More')).toHaveCSS(
+    'color',
+    'rgb(255, 255, 255)',
+  );
+});
+
 for (const lang of LANGUAGES) {
   for (const text of ['100', '200']) {
     test(`every screen fits the smallest phone in ${lang}, with text at ${text}%`, async ({

@@ -185,6 +185,5 @@ test('the free export holds everything, and brings it back after an erase', asyn
   ]);
   await chooser.setFiles(await download.path());
   await app.button('Restore').click();
-  await app.role('tab', 'Today').click();
   await expect(app.role('checkbox', 'Fajr prayed')).toBeChecked();
 });

@@ -30,7 +30,7 @@ it('a crash in one screen leaves the rest usable', async () => {
   };
   await openedWith({ compass: { watch } }, 'qibla');
   expect(screen.getByText('This screen ran into a problem')).toBeVisible();
-  await press('tab', 'Remember');
+  await press('button', 'Remember');
   expect(screen.getByText('The 99 Names')).toBeVisible();
   jest.restoreAllMocks();
 });
@@ -74,6 +74,6 @@ it('the compass allows for declination, and stops with its screen', async () => 
   await act(async () => onAbsent());
   expect(screen.getByText(/This phone has no compass/)).toBeVisible();
   expect(screen.getByText('58.5°')).toBeVisible();
-  await press('tab', 'More');
+  await press('button', 'More');
   expect(stop).toHaveBeenCalledTimes(1);
 });

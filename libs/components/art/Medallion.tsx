@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { layout } from '../../styles/metrics';
 import { usePalette } from '../../styles/PaletteScope';
+import { useWidth } from '../useWidth';
 import { starPath } from './starPath';
 
 const SIZE = 264;
@@ -10,7 +11,7 @@ const DISC = 110;
 const PETALS = 32;
 
 /** The stars run on past the medallion, to the edges of the card that clips them. */
-const CANVAS = 720;
+const REACH = { above: 160, below: 300 };
 
 // At this ratio each star's points touch the inner corners of the next.
 const GROWTH = Math.cos(Math.PI / 8) / Math.cos(Math.PI / 4);
@@ -40,12 +41,14 @@ const CROWN = Array.from({ length: PETALS }, (_, index) => petal(index)).join(
 /** A sun of gilded petals on the hero, as on the first page of a manuscript. */
 export function Medallion({ children }: { children: ReactNode }): ReactNode {
   const { sun, scrim } = usePalette();
+  const [width] = useWidth();
+  const corner = { top: SIZE / 2 - REACH.above, start: (SIZE - width) / 2 };
   return (
     <View style={[layout.centre, styles.box]}>
-      <View aria-hidden style={styles.canvas}>
-        <Svg width={CANVAS} height={CANVAS}>
+      <View aria-hidden style={[styles.canvas, corner]}>
+        <Svg width={width} height={REACH.above + REACH.below}>
           <G
-            transform={`translate(${CANVAS / 2} ${CANVAS / 2})`}
+            transform={`translate(${width / 2} ${REACH.above})`}
             fill="none"
             stroke={sun}
             strokeLinejoin="round"
@@ -65,8 +68,6 @@ export function Medallion({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-const OVERHANG = (SIZE - CANVAS) / 2;
-
 const styles = StyleSheet.create({
   box: {
     alignSelf: 'center',
@@ -76,8 +77,7 @@ const styles = StyleSheet.create({
   },
   canvas: {
     position: 'absolute',
-    top: OVERHANG,
-    start: OVERHANG,
+
     pointerEvents: 'none',
   },
 });

@@ -28,6 +28,7 @@ export function ListPage<Item>({
         renderItem={({ item, index }) => renderItem(item, index)}
         onEndReached={onEndReached}
         onEndReachedThreshold={1}
+        removeClippedSubviews={false}
         ListHeaderComponent={children ? <>{children}</> : null}
         ListHeaderComponentStyle={layout.stack}
       />

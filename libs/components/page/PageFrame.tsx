@@ -1,13 +1,14 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
   CARD_GAP,
   GUTTER,
   layout,
   MAX_CONTENT_WIDTH,
+  sideInset,
 } from '../../styles/metrics';
 import { useLook } from '../../styles/PaletteScope';
 import { Backdrop } from '../art/Backdrop';
@@ -24,7 +25,7 @@ export interface PageProps {
   actions?: ReactNode;
   /** Stays in view above the content. */
   pinned?: ReactNode;
-  /** Stays in view under the content, and above the keyboard. */
+  /** Stays in view under the content. */
   footer?: ReactNode;
   children?: ReactNode;
 }
@@ -39,17 +40,21 @@ export function PageFrame({
 }: PageProps): ReactNode {
   const { t } = useTranslation();
   const { palette, background } = useLook();
-  const { top, bottom, left, right } = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
   const aboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const back = useStackBack() ?? onBack;
   const ground = {
     backgroundColor: palette.page,
-    paddingTop: top,
-    marginBottom: aboveTabBar ? 0 : bottom,
-    paddingHorizontal: Math.max(left, right),
+    paddingTop: insets.top,
+    marginBottom: aboveTabBar ? 0 : insets.bottom,
+    paddingHorizontal: sideInset(insets),
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={[layout.fill, ground]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={Platform.OS === 'android'}
+      style={[layout.fill, ground]}
+    >
       {background && <Backdrop background={background} />}
       {title && (
         <View style={[pageStyles.column, pageStyles.header]}>
@@ -61,13 +66,11 @@ export function PageFrame({
               onPress={back}
             />
           )}
-          <Copy
-            variant={back ? 'headline' : 'title'}
-            headingLevel={1}
-            style={pageStyles.title}
-          >
-            {title}
-          </Copy>
+          <View style={pageStyles.title}>
+            <Copy variant={back ? 'headline' : 'title'} headingLevel={1}>
+              {title}
+            </Copy>
+          </View>
           {actions}
         </View>
       )}
@@ -99,6 +102,8 @@ const pageStyles = StyleSheet.create({
 /** What every page's scrolling content shares. */
 export const PAGE_SCROLL = {
   tabIndex: 0,
+  // On iOS this also scrolls the focused field into view.
+  automaticallyAdjustKeyboardInsets: true,
   keyboardShouldPersistTaps: 'handled',
   contentContainerStyle: StyleSheet.compose(
     pageStyles.column,

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { Appearance, AppState } from 'react-native';
 import { wake } from '../actions/lifecycle';
 import { saveRecords } from '../actions/saving';
 import { useAppDispatch, useAppSelector } from './useStore';
@@ -16,7 +16,14 @@ export function useWake(): void {
     const changes = AppState.addEventListener('change', state =>
       state === 'active' ? dispatch(wake()) : dispatch(saveRecords()),
     );
-    return () => changes.remove();
+    // Only in front: iOS flips the scheme to take its pictures of an app that has left.
+    const schemes = Appearance.addChangeListener(
+      () => AppState.currentState === 'active' && dispatch(wake()),
+    );
+    return () => {
+      changes.remove();
+      schemes.remove();
+    };
   }, [dispatch]);
 
   useEffect(() => {

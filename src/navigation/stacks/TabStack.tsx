@@ -20,7 +20,12 @@ export function TabStack({ root }: { root: ScreenName }): ReactNode {
     <Stack.Navigator
       initialRouteName={root}
       screenLayout={guarded}
-      screenOptions={{ headerShown: false, animation }}
+      // A swipe back from anywhere would compete with the sliders.
+      screenOptions={{
+        headerShown: false,
+        animation,
+        fullScreenGestureEnabled: false,
+      }}
     >
       {(Object.keys(SCREENS) as ScreenName[]).map(name => (
         <Stack.Screen

@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Copy, IconButton } from '../../../libs/components';
+import {
+  Copy,
+  IconButton,
+  useChangeAnnouncement,
+} from '../../../libs/components';
 import type { DivineName } from '../../../libs/content/names/names';
+import { useWording } from '../../../libs/localization/WordingScope';
 import { layout } from '../../../libs/styles/metrics';
+import { spokenName } from '../../sections/names/spokenName';
 import { NamePlate } from './NamePlate';
 
 interface Props {
@@ -12,7 +17,8 @@ interface Props {
 }
 
 export function NameHero({ name, onStep }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t, rtl } = useWording();
+  useChangeAnnouncement(`${spokenName(name, rtl)}, ${name.meaning}`);
   return (
     <NamePlate name={name}>
       <Copy variant="reading" tone="onHero" align="center">

@@ -16,7 +16,7 @@ export function NamePlate({ name, cover, children }: Props): ReactNode {
   const { rtl } = useWording();
   return (
     <Panel flush ground="hero" style={styles.plate}>
-      <View aria-live="polite" style={styles.name}>
+      <View style={styles.name}>
         <Medallion>
           {cover || (
             <Copy
