@@ -16,7 +16,8 @@ export interface DateFormat {
   shortWeekday(weekday: number): string;
   /** 29 Rajab 1448 */
   hijriDate(date: CalendarDate): string;
-  hijriMonth(month: Omit<CalendarDate, 'day'>): string;
+  /** Sha’ban – Ramadan 1448 */
+  hijriMonths(months: Omit<CalendarDate, 'day'>[]): string;
 }
 
 export function buildDateFormat(t: TFunction): DateFormat {
@@ -43,7 +44,14 @@ export function buildDateFormat(t: TFunction): DateFormat {
     shortWeekday: weekday => names.shortWeekdays[weekday],
     hijriDate: ({ year, month, day }) =>
       t('dates.hijriDate', { year, month: names.hijriMonths[month - 1], day }),
-    hijriMonth: ({ year, month }) =>
-      t('dates.month', { year, month: names.hijriMonths[month - 1] }),
+    hijriMonths: months =>
+      months
+        .map(({ year, month }, index) => {
+          const name = names.hijriMonths[month - 1];
+          return year === months[index + 1]?.year
+            ? name
+            : t('dates.month', { year, month: name });
+        })
+        .join(' – '),
   };
 }

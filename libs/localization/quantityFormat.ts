@@ -51,7 +51,9 @@ export function buildQuantityFormat(
     clockAtMinute,
     signed: value =>
       ['−', '', '+'][Math.sign(value) + 1] + number(Math.abs(value)),
-    degrees: value => `${number(value)}°`,
+    // The mark keeps the sign after Arabic digits, where a reader meets it last.
+    degrees: value =>
+      `${locale.digits[0] === '0' ? '' : '\u200F'}${number(value)}°`,
     distance: km =>
       km < 0.995
         ? t('units.metres', { value: Math.round(km * 100) * 10 })

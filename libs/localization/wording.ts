@@ -36,8 +36,9 @@ async function buildWording(locale: Locale): Promise<Wording> {
     zoneName: tz => tz.replace(/_/g, ' '),
     line(...parts) {
       const present = parts.filter((part): part is string => !!part);
+      // A middle dot would pass for the Arabic zero.
       return rtl
-        ? `\u200F${present.map(isolated).join(' · ')}`
+        ? `\u200F${present.map(isolated).join(' – ')}`
         : present.join(' · ');
     },
   };

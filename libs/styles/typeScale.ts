@@ -15,8 +15,8 @@ const ROLES = {
   countdown: { size: 46, weight: '800', leading: 1.15, maxScale: 1 },
   display: { size: 34, weight: '700', leading: 1.2, maxScale: 1.3 },
   title: { size: 28, weight: '700', leading: 1.25, maxScale: 1.3 },
-  headline: { size: 20, weight: '700', maxScale: 1.6 },
-  heading: { size: 17, weight: '700', maxScale: 1.8 },
+  headline: { size: 20, weight: '700', maxScale: 1.4 },
+  heading: { size: 17, weight: '700', maxScale: 1.6 },
   reading: { size: 16, weight: '400', leading: 1.55 },
   strong: { size: 15, weight: '700' },
   label: { size: 15, weight: '600' },
@@ -49,6 +49,7 @@ const SCRIPTS = {
   },
 };
 
+const SMALLEST_ARABIC_SCRIPT = 13;
 const VOWELLED_LEADING = 2.1;
 const MAX_TEXT_SCALE = 2.4;
 
@@ -68,11 +69,12 @@ export function typeStyle(
   }
   const face = SCRIPTS[script];
   const leading = variant === 'recited' ? VOWELLED_LEADING : face.leading;
+  const fontSize = Math.max(SMALLEST_ARABIC_SCRIPT, size * face.size);
   // No weight: Android would look for another file and fall back to its own face.
   return {
     fontFamily: Number(role.weight) >= 600 ? face.bold : face.regular,
-    fontSize: size * face.size,
-    lineHeight: Math.round(size * face.size * leading),
+    fontSize,
+    lineHeight: Math.round(fontSize * leading),
   };
 }
 

@@ -20,7 +20,7 @@ export function MonthPager({ month, onChange }: Props): ReactNode {
   return (
     <Pager
       title={format.month(month)}
-      caption={hijriMonths.map(format.hijriMonth).join(' – ')}
+      caption={format.hijriMonths(hijriMonths)}
       previousLabel={t('dates.previousMonth')}
       nextLabel={t('dates.nextMonth')}
       onStep={direction => onChange(addMonths(month, direction))}

@@ -1,3 +1,4 @@
+import { addHijriMonths } from '../../libs/core/rules/hijri';
 import { scriptOf } from '../../libs/localization/direction';
 import { localeOf } from '../../libs/localization/locale';
 
@@ -56,6 +57,21 @@ it.each([
   expect(
     (await formatIn(language)).date('2027-03-01').replace(/\s/g, ' '),
   ).toBe(text);
+});
+
+it('no dot stands beside Arabic digits, where it would read as a zero', async () => {
+  const { line, distance } = await formatIn('ar');
+  expect(line('Phuket', distance(6442))).not.toContain('·');
+});
+
+it('Hijri months share a year where they can', async () => {
+  const { hijriMonths } = await formatIn('en');
+  const from = month =>
+    [0, 1].map(step => addHijriMonths({ year: 1448, month }, step));
+  expect([8, 12].map(from).map(hijriMonths)).toEqual([
+    'Sha’ban – Ramadan 1448',
+    'Dhu al-Hijjah 1448 – Muharram 1449',
+  ]);
 });
 
 it.each([

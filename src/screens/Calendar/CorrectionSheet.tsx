@@ -48,7 +48,7 @@ export function CorrectionSheet({
   return (
     <Sheet title={t('calendar.correct')} onClose={onClose}>
       <Pager
-        title={format.hijriMonth(shown)}
+        title={format.hijriMonths([shown])}
         previousLabel={t('dates.previousMonth')}
         nextLabel={t('dates.nextMonth')}
         onStep={direction => setShown(addHijriMonths(shown, direction))}

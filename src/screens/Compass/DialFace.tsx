@@ -35,7 +35,7 @@ function Face({ bearing }: { bearing: number }): ReactNode {
         />
         <G transform={`rotate(${bearing})`}>
           <Path
-            d="M0-36L10 16L0 9L-10 16Z"
+            d="M0-33L10 16L0 9L-10 16Z"
             fill={accent}
             stroke={accent}
             strokeWidth={2}
@@ -43,7 +43,7 @@ function Face({ bearing }: { bearing: number }): ReactNode {
           />
           <Rect
             x={-8}
-            y={-58}
+            y={-54}
             width={16}
             height={16}
             rx={2}
@@ -51,7 +51,7 @@ function Face({ bearing }: { bearing: number }): ReactNode {
             stroke={onHero}
             strokeWidth={0.8}
           />
-          <Path d="M-7.6-54.5h15.2v2h-15.2zM2-48.5h3v6h-3z" fill={sun} />
+          <Path d="M-7.6-50.5h15.2v2h-15.2zM2-44.5h3v6h-3z" fill={sun} />
         </G>
       </Svg>
       {CARDINALS.map((point, index) => (
@@ -63,7 +63,11 @@ function Face({ bearing }: { bearing: number }): ReactNode {
             { transform: [{ rotate: `${index * 90}deg` }] },
           ]}
         >
-          <Copy variant="fixed" tone={index === 0 ? 'red' : 'muted'}>
+          <Copy
+            variant="fixed"
+            tone={index === 0 ? 'red' : 'muted'}
+            style={{ transform: [{ rotate: `${-index * 90}deg` }] }}
+          >
             {t(`qibla.cardinals.${point}`)}
           </Copy>
         </View>

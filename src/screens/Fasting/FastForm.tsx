@@ -44,6 +44,7 @@ export function FastForm({ date, fasts, types, onClose }: Props): ReactNode {
   const { owedBefore } = useSetting(FASTING);
   const statuses = fastStatusesOn(date, useToday());
   const fast: ShownFast | undefined = fasts[date];
+  const offered = including(types, fast?.type);
   const [type, setType] = useState(fast?.type ?? types[0]);
   const [askingOwed, setAskingOwed] = useState(false);
 
@@ -73,13 +74,17 @@ export function FastForm({ date, fasts, types, onClose }: Props): ReactNode {
     >
       <Panel>
         <Copy variant="small">{t('fasting.type')}</Copy>
-        <ChoicePills
-          label={t('fasting.type')}
-          options={including(types, fast?.type)}
-          nameOf={each => t(`fasting.types.${each}`)}
-          selected={type}
-          onSelect={each => change({ type: each })}
-        />
+        {offered.length > 1 ? (
+          <ChoicePills
+            label={t('fasting.type')}
+            options={offered}
+            nameOf={each => t(`fasting.types.${each}`)}
+            selected={type}
+            onSelect={each => change({ type: each })}
+          />
+        ) : (
+          <Copy>{t(`fasting.types.${type}`)}</Copy>
+        )}
         <Copy variant="small">{t('fasting.status')}</Copy>
         <ChoicePills
           label={t('fasting.status')}

@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
     paddingVertical: 5,
     borderRadius: RADII.field,
   },
-  day: { flex: 0.9 },
+  day: { flex: 1.1 },
 });

@@ -4,12 +4,14 @@ import type { GeoPoint } from '../../../libs/common/types/geo';
 import { useLoaded } from '../../../libs/core/hooks/useLoaded';
 import { useServices } from '../../../libs/core/hooks/useServices';
 import { usePalette } from '../../../libs/styles/PaletteScope';
-import type { MapView } from './mapLayout';
+import type { MapView, Spot } from './mapLayout';
 
 interface Props {
   centre: GeoPoint;
   view: MapView;
   size: number;
+  /** Every mosque, so that one with no room for its number still shows. */
+  dots: Spot[];
 }
 
 /** The sea, the distance rings and the centre. Without the coast, the rest still serves. */
@@ -17,9 +19,10 @@ export function MapGround({
   centre,
   view: { radiusKm, reach, spotOf },
   size,
+  dots,
 }: Props): ReactNode {
   const { coast } = useServices();
-  const { sea, outline, blue, card } = usePalette();
+  const { accent, sea, outline, blue, card } = usePalette();
   const shores = useLoaded(
     useCallback(
       () => coast.seaAround(centre, radiusKm),
@@ -47,6 +50,9 @@ export function MapGround({
           strokeOpacity={0.6}
           strokeDasharray={[3, 5]}
         />
+      ))}
+      {dots.map(({ x, y }, index) => (
+        <Circle key={index} cx={x} cy={y} r={5} fill={accent} stroke={card} />
       ))}
       <Circle {...middle} r={7} fill={blue} stroke={card} strokeWidth={2} />
     </Svg>

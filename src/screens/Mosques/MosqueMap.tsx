@@ -14,7 +14,13 @@ import type { NearbyMosque } from '../../../libs/core/ports/MosqueSource';
 import { useWording } from '../../../libs/localization/WordingScope';
 import { layout } from '../../../libs/styles/metrics';
 import { MapGround } from './MapGround';
-import { labelsThatFit, mapView, ringRadiusKm, type Spot } from './mapLayout';
+import {
+  labelsThatFit,
+  mapView,
+  ringRadiusKm,
+  type Box,
+  type Spot,
+} from './mapLayout';
 import { Pin, PIN_SIZE } from './Pin';
 
 const MOST_TOWNS = 14;
@@ -62,7 +68,13 @@ export function MosqueMap({ centre, mosques }: Props): ReactNode {
   );
 
   const middle = view.spotOf(centre);
-  const pins = mosques.map(view.spotOf);
+  const pinAt = (spot: Spot): Box => ({
+    ...spot,
+    width: PIN_SIZE,
+    height: PIN_SIZE,
+  });
+  const pins = mosques.map(view.spotOf).map(pinAt);
+  const numbered = labelsThatFit(pins, [], size);
   const ringLabels = [0.5, 1].map(share =>
     labelAt(
       { x: middle.x, y: middle.y - view.reach * share - 8 },
@@ -73,11 +85,7 @@ export function MosqueMap({ centre, mosques }: Props): ReactNode {
     const { x, y } = view.spotOf(town);
     return labelAt({ x, y: y + PIN_SIZE - 3 }, format.placeName(town));
   });
-  const taken = [middle, ...pins].map(spot => ({
-    ...spot,
-    width: PIN_SIZE,
-    height: PIN_SIZE,
-  }));
+  const taken = [pinAt(middle), ...pins];
 
   return (
     <Section footnote="© OpenStreetMap contributors">
@@ -89,7 +97,7 @@ export function MosqueMap({ centre, mosques }: Props): ReactNode {
           aria-label={t('mosques.map')}
           onLayout={onLayout}
         >
-          <MapGround centre={centre} view={view} size={size} />
+          <MapGround centre={centre} view={view} size={size} dots={pins} />
           {labelsThatFit([...ringLabels, ...townLabels], taken, size).map(
             ({ x, y, text }) => (
               <At key={`${x} ${y}`} x={x} y={y}>
@@ -99,13 +107,14 @@ export function MosqueMap({ centre, mosques }: Props): ReactNode {
               </At>
             ),
           )}
-          {pins
-            .map((spot, index) => (
-              <At key={mosques[index].id} {...spot}>
-                <Pin number={index + 1} />
-              </At>
-            ))
-            .reverse()}
+          {pins.map(
+            (pin, index) =>
+              numbered.includes(pin) && (
+                <At key={mosques[index].id} {...pin}>
+                  <Pin number={index + 1} />
+                </At>
+              ),
+          )}
         </Directed>
       </Panel>
     </Section>
