@@ -10,18 +10,13 @@ import { MOSQUE_LAYER, type MosqueRow } from '../../libs/core/rules/map/layers';
 import { layout } from '../assets/layout';
 import type { MappedMosque } from '../assets/overpass';
 import { writeLayer } from '../assets/writeLayer';
+import { addTo } from './addTo';
 
 /** A pin at the gate of a large mosque lies this far from the middle of its building. */
 const SAME_SITE_KM = 0.05;
 
 /** A power of two, so that the sides of the squares add up exactly. */
 const SQUARE_DEGREES = 1 / 128;
-
-function add<Item>(groups: Map<string, Item[]>, key: string, item: Item): void {
-  const group = groups.get(key) ?? [];
-  group.push(item);
-  groups.set(key, group);
-}
 
 const namesAgree = (a: MappedMosque, b: MappedMosque): boolean =>
   a.names.length === 0 ||
@@ -49,7 +44,7 @@ function withoutDuplicates(mosques: MappedMosque[]): MappedMosque[] {
         ),
     );
     if (!isKnown) {
-      add(squares, cellKey(mosque, SQUARE_DEGREES), mosque);
+      addTo(squares, cellKey(mosque, SQUARE_DEGREES), mosque);
     }
   }
   return [...squares.values()].flat();
@@ -75,7 +70,7 @@ export function packMosques(root: string): void {
     const lat = toNearestMetre(mosque.lat);
     const lon = toNearestMetre(mosque.lon);
     const row: MosqueRow = [mosque.id, lat, lon, mosque.names[0] ?? ''];
-    add(cells, cellKey({ lat, lon }, MOSQUE_LAYER.degrees), row);
+    addTo(cells, cellKey({ lat, lon }, MOSQUE_LAYER.degrees), row);
   }
   writeLayer(root, MOSQUE_LAYER, cells);
 }

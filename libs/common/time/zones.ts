@@ -92,8 +92,11 @@ export function utcOffsetMinutes(instant: Instant, tz: string): number {
 const wallTime = (instant: Instant, tz: string): number =>
   instant + utcOffsetMinutes(instant, tz) * MINUTE_MS;
 
+export const dayNumberInZone = (instant: Instant, tz: string): number =>
+  Math.floor(wallTime(instant, tz) / DAY_MS);
+
 export const dateInZone = (instant: Instant, tz: string): DateKey =>
-  dateOfDayNumber(Math.floor(wallTime(instant, tz) / DAY_MS));
+  dateOfDayNumber(dayNumberInZone(instant, tz));
 
 /** What the zone's clocks show, in minutes after 00:00. */
 export function minuteOfDay(instant: Instant, tz: string): number {

@@ -25,12 +25,17 @@ export function exportData(
     const state = getState();
     const timetable = selectTimetable(state);
     const now = clock.now();
-    const rows = exportRows(data, timetable, selectHijri(state), now);
+    const rows = exportRows(
+      withPeriods ? data : withoutPeriods(data),
+      timetable,
+      selectHijri(state),
+      now,
+    );
     const { mimeType, write } = WRITERS[kind];
     await sharing.shareFile({
       name: `ibkar-${dateInZone(now, timetable.tz)}.${kind}`,
       mimeType,
-      text: write(withPeriods ? rows : withoutPeriods(rows), now),
+      text: write(rows, now),
     });
     return selectLoadFault(state) ? 'partial' : 'whole';
   };

@@ -1,8 +1,8 @@
 import {
   isFlagged,
-  type NameIndex,
   withFlag,
   withoutFlag,
+  type NameIndex,
 } from '../../../libs/core/rules/places/format';
 import { reversed } from '../../../libs/core/rules/places/keys';
 import { POINTS } from '../../../libs/core/rules/places/ranking';
@@ -10,11 +10,12 @@ import {
   LARGE_CITY_SIZE,
   typoKey,
 } from '../../../libs/core/rules/places/typos';
+import { addTo } from '../addTo';
 import { buildQualifiers, countryNames } from './qualifiers';
+import { shortlistsOf, type Listing } from './shortlists';
 import type { SourceTown } from './sourceTowns';
-import { type Listing, shortlistsOf } from './shortlists';
 import { keysOf, shortNames } from './spellings';
-import { addTo, inKeyOrder, writeRows, writeTable } from './tables';
+import { inKeyOrder, writeRows, writeTable } from './tables';
 import { sizeOf } from './townTable';
 
 const kindOf = (reference: number): 'own' | 'alternate' =>

@@ -8,9 +8,9 @@ import {
 } from '../../../libs/core/rules/places/format';
 import { zoneNear } from '../../../libs/core/rules/places/surroundings';
 import type { Site } from '../../../libs/core/rules/places/towns';
+import { addTo } from '../addTo';
 import type { SourceTown } from './sourceTowns';
 import {
-  addTo,
   inKeyOrder,
   numberAreas,
   writeSite,

@@ -2,13 +2,14 @@ import path from 'node:path';
 import { LANGUAGES } from '../../../libs/common/constants/appearance';
 import {
   readTexts,
-  type SortedTable,
   WIDTH,
   writeNumber,
+  type SortedTable,
 } from '../../../libs/core/rules/places/format';
+import { addTo } from '../addTo';
 import type { SourceTown } from './sourceTowns';
 import { keysOf } from './spellings';
-import { addTo, inKeyOrder, readRows, writeTable } from './tables';
+import { inKeyOrder, readRows, writeTable } from './tables';
 
 const COUNTRY_NAMES = LANGUAGES.map(
   language => new Intl.DisplayNames(language, { type: 'region' }),

@@ -21,15 +21,6 @@ export const readRows = (file: string): string[][] =>
     .filter(line => line && !line.startsWith('#'))
     .map(line => line.split('\t'));
 
-export function addTo<K, V>(groups: Map<K, V[]>, key: K, value: V): void {
-  const group = groups.get(key);
-  if (group) {
-    group.push(value);
-  } else {
-    groups.set(key, [value]);
-  }
-}
-
 export const inKeyOrder = <V>(entries: Map<string, V>): [string, V][] =>
   [...entries.keys()].sort().map(key => [key, entries.get(key)!]);
 

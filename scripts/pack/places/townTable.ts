@@ -1,13 +1,13 @@
 import {
-  type TownTable,
   WIDTH,
   withFlag,
   writeNumber,
+  type TownTable,
 } from '../../../libs/core/rules/places/format';
 import { cellKey } from '../../../libs/core/rules/places/nearby';
+import { addTo } from '../addTo';
 import type { SourceTown } from './sourceTowns';
 import {
-  addTo,
   inKeyOrder,
   numberAreas,
   writeRows,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { CalendarDate, DateKey } from '../../../libs/common/types/time';
 import { Copy, DayNumber, Icon } from '../../../libs/components';
 import { occasionOn } from '../../../libs/core/rules/occasions';
+import { spokenLabel } from '../../../libs/localization/spokenLabel';
 import { useWording } from '../../../libs/localization/WordingScope';
 import { layout, RADII } from '../../../libs/styles/metrics';
 import { usePalette } from '../../../libs/styles/PaletteScope';
@@ -27,7 +28,7 @@ export function CalendarDay({ date, hijri, isToday }: Props): ReactNode {
     <View
       accessible
       role="group"
-      aria-label={spoken.filter(Boolean).join(', ')}
+      aria-label={spokenLabel(spoken)}
       style={[
         layout.centre,
         styles.day,

@@ -4,6 +4,7 @@ import type { DateKey } from '../../../libs/common/types/time';
 import { Copy, DayNumber, Icon, Tap } from '../../../libs/components';
 import { RAMADAN } from '../../../libs/core/rules/hijri';
 import type { ShownFast } from '../../../libs/core/rules/makeUpBalance';
+import { spokenLabel } from '../../../libs/localization/spokenLabel';
 import { useWording } from '../../../libs/localization/WordingScope';
 import { useAppSelector } from '../../../libs/redux/hooks/useStore';
 import { selectHijri } from '../../../libs/redux/selectors/times';
@@ -37,11 +38,7 @@ export function FastDay({ date, fast, isToday, onPress }: Props): ReactNode {
   ];
 
   return (
-    <Tap
-      aria-label={spoken.filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={layout.grow}
-    >
+    <Tap aria-label={spokenLabel(spoken)} onPress={onPress} style={layout.grow}>
       <View
         style={[
           layout.centre,

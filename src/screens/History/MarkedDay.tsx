@@ -6,6 +6,7 @@ import {
 } from '../../../libs/common/constants/prayers';
 import type { DateKey } from '../../../libs/common/types/time';
 import { Copy, Icon, Panel, PRAYER_ICONS, Tap } from '../../../libs/components';
+import { spokenLabel } from '../../../libs/localization/spokenLabel';
 import { useWording } from '../../../libs/localization/WordingScope';
 import { GUTTER, layout } from '../../../libs/styles/metrics';
 import { STANDINGS } from '../../sections/marks/standings';
@@ -29,7 +30,7 @@ export function MarkedDay({
   return (
     <Panel flush>
       <Tap
-        aria-label={[format.fullDate(date), ...spoken].join(', ')}
+        aria-label={spokenLabel([format.fullDate(date), ...spoken])}
         onPress={onPress}
         style={styles.day}
       >

@@ -11,6 +11,7 @@ import {
   ListRow,
   PRAYER_ICONS,
 } from '../../../libs/components';
+import { spokenLabel } from '../../../libs/localization/spokenLabel';
 import { useWording } from '../../../libs/localization/WordingScope';
 import { layout, RADII } from '../../../libs/styles/metrics';
 import { useLargeText, usePalette } from '../../../libs/styles/PaletteScope';
@@ -69,7 +70,7 @@ export function TimetableRow({
     <View
       accessible
       role="group"
-      aria-label={[format.dayOfYear(date), ...inWords].join(', ')}
+      aria-label={spokenLabel([format.dayOfYear(date), ...inWords])}
       style={[styles.row, isToday && { backgroundColor: hero }]}
     >
       <View style={styles.day}>

@@ -3,6 +3,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Copy, Icon, StarNumber, Tap } from '../../../libs/components';
 import type { DivineName } from '../../../libs/content/names/names';
+import { spokenLabel } from '../../../libs/localization/spokenLabel';
 import { useWording } from '../../../libs/localization/WordingScope';
 import { GUTTER, layout } from '../../../libs/styles/metrics';
 import { useLargeText } from '../../../libs/styles/PaletteScope';
@@ -35,7 +36,7 @@ function Row({ name }: { name: DivineName }): ReactNode {
 
   return (
     <Tap
-      aria-label={spoken.filter(Boolean).join(', ')}
+      aria-label={spokenLabel(spoken)}
       onPress={() => navigation.dispatch(StackActions.push('Name', { number }))}
       style={[layout.row, styles.row]}
     >

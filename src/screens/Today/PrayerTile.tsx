@@ -8,6 +8,7 @@ import {
   Tap,
 } from '../../../libs/components';
 import type { PrayerStanding } from '../../../libs/core/rules/excused';
+import { spokenLabel } from '../../../libs/localization/spokenLabel';
 import { useWording } from '../../../libs/localization/WordingScope';
 import { useAppSelector } from '../../../libs/redux/hooks/useStore';
 import { selectTimetable } from '../../../libs/redux/selectors/times';
@@ -56,7 +57,7 @@ export function PrayerTile({
   return (
     <Panel flush ground={current ? 'hero' : 'card'} style={styles.tile}>
       <Tap
-        aria-label={spoken.filter(Boolean).join(', ')}
+        aria-label={spokenLabel(spoken)}
         onPress={onOpen}
         style={[styles.time, !standing && styles.unmarkable]}
       >

@@ -1,26 +1,28 @@
 import { dateOfMoment } from '../../../common/time/wallMoments';
 import type { DateKey } from '../../../common/types/time';
-import type { ExportRows } from './exportRows';
+import type { UserData } from './userData';
 
 /** Leaves out the ranges and whatever is excused on their days, by hand too, since that gives them away. */
-export function withoutPeriods(rows: ExportRows): ExportRows {
-  const tellsNothing = (row: {
-    date: DateKey;
-    status: string;
-    derived?: true;
-  }): boolean =>
-    !row.derived &&
-    !(
-      row.status === 'excused' &&
-      rows.periods.some(
-        ({ start, end }) =>
-          dateOfMoment(start) <= row.date && (end === null || row.date <= end),
-      )
+export function withoutPeriods(data: UserData): UserData {
+  const tellsNothing = (date: DateKey, row?: { status: string }): boolean =>
+    row?.status !== 'excused' ||
+    !data.periods.some(
+      ({ start, end }) =>
+        dateOfMoment(start) <= date && (end === null || date <= end),
     );
+  const marks = Object.entries(data.marks).map(([date, day]) => [
+    date,
+    Object.fromEntries(
+      Object.entries(day).filter(([, mark]) => tellsNothing(date, mark)),
+    ),
+  ]);
+  const fasts = Object.entries(data.fasts).filter(([date, fast]) =>
+    tellsNothing(date, fast),
+  );
   return {
-    ...rows,
-    prayerLogs: rows.prayerLogs.filter(tellsNothing),
-    fasts: rows.fasts.filter(tellsNothing),
+    ...data,
+    marks: Object.fromEntries(marks),
+    fasts: Object.fromEntries(fasts),
     periods: [],
   };
 }

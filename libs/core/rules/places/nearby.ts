@@ -1,6 +1,7 @@
 import type { GeoPoint, Town } from '../../../common/types/geo';
-import { distanceKm, KM_PER_DEGREE, signedDegrees, toRadians } from '../geo';
-import { readNumbers, type TownTable, WIDTH, writeNumber } from './format';
+import { distanceKm, signedDegrees } from '../geo';
+import { boundsAround, cellCorners } from '../map/grid';
+import { readNumbers, WIDTH, writeNumber, type TownTable } from './format';
 import { valueOf } from './sortedTable';
 import { pointAt, townAt } from './towns';
 
@@ -26,27 +27,14 @@ export function neighboursOf(
   point: GeoPoint,
   radiusKm: number,
 ): Neighbour[] {
-  const latSpan = radiusKm / KM_PER_DEGREE;
-  const south = Math.max(-90, point.lat - latSpan);
-  const north = Math.min(90, point.lat + latSpan);
-  const narrowest = Math.cos(toRadians(Math.max(-south, north)));
-  const lonSpan = Math.min(180, latSpan / narrowest);
-  const west = cellOf(point.lon - lonSpan) * CELL_DEGREES;
-  const east = Math.min(west + 360 - CELL_DEGREES, point.lon + lonSpan);
-
+  const corners = cellCorners(boundsAround(point, radiusKm), CELL_DEGREES);
   const neighbours: Neighbour[] = [];
-  for (
-    let lat = cellOf(south) * CELL_DEGREES;
-    lat <= north;
-    lat += CELL_DEGREES
-  ) {
-    for (let lon = west; lon <= east; lon += CELL_DEGREES) {
-      const cell = valueOf(towns.cells, cellKey({ lat, lon }));
-      for (const row of readNumbers(cell, WIDTH.row)) {
-        const km = distanceKm(point, pointAt(towns, row));
-        if (km <= radiusKm) {
-          neighbours.push({ row, km });
-        }
+  // A box around a pole meets one cell at both of its ends.
+  for (const key of new Set(corners.map(cellKey))) {
+    for (const row of readNumbers(valueOf(towns.cells, key), WIDTH.row)) {
+      const km = distanceKm(point, pointAt(towns, row));
+      if (km <= radiusKm) {
+        neighbours.push({ row, km });
       }
     }
   }

@@ -1,4 +1,5 @@
-import { DAY_MS, MINUTE_MS } from '../../../common/constants/durations';
+import { dayNumber } from '../../../common/time/dates';
+import { dayNumberInZone } from '../../../common/time/zones';
 import type { DateKey, Instant } from '../../../common/types/time';
 import type {
   Calculation,
@@ -6,9 +7,7 @@ import type {
   Site,
   Timetable,
 } from '../../../common/types/timetable';
-import { dayNumber } from '../../../common/time/dates';
 import { isTableRamadan } from '../hijri';
-import { utcOffsetMinutes } from '../../../common/time/zones';
 import { withIshaInOrder, withOffsets } from './ordering';
 import { printedDays } from './printedDays';
 import { remembered } from './remembered';
@@ -23,9 +22,7 @@ export function buildTimetable(
   const printedOn = printedDays({ ...site, lon }, calculation);
 
   const localDay = (instant: Instant): number =>
-    Math.floor(
-      (instant + utcOffsetMinutes(instant, site.tz) * MINUTE_MS) / DAY_MS,
-    );
+    dayNumberInZone(instant, site.tz);
 
   /** Beside the date line, the place's date is not the sun's. The right day has its Dhuhr on that date. */
   const datedOn = remembered(day => {

@@ -4,6 +4,7 @@ import type { TasbihCounter } from '../../../../libs/common/records/remembrance'
 import { Copy, Panel, Ring, Tap } from '../../../../libs/components';
 import { useServices } from '../../../../libs/core/hooks/useServices';
 import { ringShare } from '../../../../libs/core/rules/tasbih';
+import { spokenLabel } from '../../../../libs/localization/spokenLabel';
 import { useWording } from '../../../../libs/localization/WordingScope';
 import { changeCounter } from '../../../../libs/redux/actions/tasbih';
 import { useAppDispatch } from '../../../../libs/redux/hooks/useStore';
@@ -27,9 +28,12 @@ export function TapRing({ counter }: { counter: TasbihCounter }): ReactNode {
   return (
     <Panel flush style={styles.card}>
       <Tap
-        aria-label={[t('tasbih.count'), label, format.number(count), goal]
-          .filter(Boolean)
-          .join(', ')}
+        aria-label={spokenLabel([
+          t('tasbih.count'),
+          label,
+          format.number(count),
+          goal,
+        ])}
         onPress={() => dispatch(changeCounter(addOne))}
         style={[layout.centre, styles.area]}
       >
