@@ -1,10 +1,13 @@
 import Papa from 'papaparse';
 import { PRAYERS } from '../../libs/common/constants/prayers';
+import { HIJRI } from '../../libs/common/records/catalogue';
+import { correctMonth } from '../../libs/core/rules/hijri';
 import {
   logFast,
   markPrayer,
   writeEntry,
 } from '../../libs/redux/actions/journal';
+import { changeRecord } from '../../libs/redux/actions/records';
 import { fakeServices } from '../fakes/services';
 import format1 from '../fixtures/exportFormat1.json';
 import { exported, launch, onDisk, restore } from '../support/app';
@@ -46,6 +49,13 @@ it.each(['json', 'csv'])(
 );
 
 describe('CSV', () => {
+  it('gives a fast the type that the app shows after a Hijri correction', async () => {
+    const app = await restored();
+    await app.run(changeRecord(HIJRI, () => correctMonth([], 1448, 9, 1)));
+    expect(
+      (await csvRows(app)).find(({ record }) => record === 'fast'),
+    ).toMatchObject({ date: '2027-02-08', item: 'voluntary' });
+  });
   it('starts with the mark that tells a spreadsheet it is UTF-8, and keeps Arabic, commas and lines', async () => {
     const app = await restored();
     expect((await exported(app, 'csv'))[0]).toBe('\uFEFF');

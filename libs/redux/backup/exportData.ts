@@ -3,6 +3,7 @@ import { writeCsv } from '../../core/rules/backup/backupCsv';
 import { writeBackup } from '../../core/rules/backup/backupJson';
 import { exportRows } from '../../core/rules/backup/exportRows';
 import { withoutPeriods } from '../../core/rules/backup/withoutPeriods';
+import { typedByCalendar } from '../../core/rules/makeUpBalance';
 import { selectLoadFault } from '../selectors/records';
 import { selectHijri, selectTimetable } from '../selectors/times';
 import type { Thunk } from '../types';
@@ -21,14 +22,20 @@ export function exportData(
   withPeriods: boolean,
 ): Thunk<'whole' | 'partial'> {
   return async (dispatch, getState, { clock, sharing }) => {
-    const data = userDataOf(await dispatch(readEverything()));
+    const stored = userDataOf(await dispatch(readEverything()));
     const state = getState();
+    const hijri = selectHijri(state);
+    // A spreadsheet is for reading, and shows what the app does. JSON keeps what was logged.
+    const data =
+      kind === 'csv'
+        ? { ...stored, fasts: typedByCalendar(stored.fasts, hijri) }
+        : stored;
     const timetable = selectTimetable(state);
     const now = clock.now();
     const rows = exportRows(
       withPeriods ? data : withoutPeriods(data),
       timetable,
-      selectHijri(state),
+      hijri,
       now,
     );
     const { mimeType, write } = WRITERS[kind];
